@@ -1,0 +1,14 @@
+declare module '*.webp' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.mp3' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.ttf' {
+  const assetId: number;
+  export default assetId;
+}
