@@ -1,0 +1,56 @@
+import type { GenericSchema } from 'valibot';
+import { deviceSchema, explorerSchema, type Device, type Explorer } from '../../engine/model';
+import { removeHistory } from './history';
+import { readRecord, writeRecord, type KeyValueStorage, type UnreadableReason } from './records';
+
+const EXPLORER_PREFIX = 'numberpaw/explorer/';
+// The device id is part of the key, so a replacement record never overwrites an unreadable one.
+const DEVICE_PREFIX = 'numberpaw/device/';
+
+export interface UnreadableRecord {
+  key: string;
+  reason: UnreadableReason;
+}
+
+export interface StoredFamily {
+  device: Device | null;
+  explorers: Explorer[];
+  unreadableRecords: UnreadableRecord[];
+}
+
+/** Reads the device and explorer records. History is not read, so the cost does not grow with play. */
+export async function loadFamily(storage: KeyValueStorage): Promise<StoredFamily> {
+  const allKeys = await storage.getAllKeys();
+  const unreadableRecords: UnreadableRecord[] = [];
+
+  async function readRecords<T>(prefix: string, schema: GenericSchema<unknown, T>): Promise<T[]> {
+    const records: T[] = [];
+    for (const key of allKeys.filter((candidate) => candidate.startsWith(prefix))) {
+      const result = await readRecord(storage, key, schema);
+      if (result.status === 'ok') records.push(result.data);
+      else if (result.status !== 'missing') unreadableRecords.push({ key, reason: result.status });
+    }
+    return records;
+  }
+
+  const [devices, explorers] = await Promise.all([
+    readRecords(DEVICE_PREFIX, deviceSchema),
+    readRecords(EXPLORER_PREFIX, explorerSchema),
+  ]);
+  const newestDevice = devices.sort((a, b) => b.createdAt - a.createdAt)[0] ?? null;
+  return { device: newestDevice, explorers, unreadableRecords };
+}
+
+export function saveDevice(storage: KeyValueStorage, device: Device): Promise<void> {
+  return writeRecord(storage, DEVICE_PREFIX + device.id, device);
+}
+
+export function saveExplorer(storage: KeyValueStorage, explorer: Explorer): Promise<void> {
+  return writeRecord(storage, EXPLORER_PREFIX + explorer.profile.id, explorer);
+}
+
+/** History is removed first, so an interrupted removal leaves no orphaned answers. */
+export async function removeExplorer(storage: KeyValueStorage, profileId: string): Promise<void> {
+  await removeHistory(storage, profileId);
+  await storage.removeItem(EXPLORER_PREFIX + profileId);
+}
