@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import type { ViewProps } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { animations, type AnimationName } from './animations';
+
+export interface AnimatedViewProps extends ViewProps {
+  /** Starts on mount and whenever the name changes. Skipped when Reduce Motion is on. */
+  animation: AnimationName | null;
+  delayMs?: number;
+}
+
+export function AnimatedView({ animation, delayMs = 0, style, ...props }: AnimatedViewProps): ReactNode {
+  const isMotionReduced = useReducedMotion();
+  const animationStyle = animation &&
+    !isMotionReduced && { ...animations[animation], animationDelay: delayMs };
+  return <Animated.View style={[style, animationStyle]} {...props} />;
+}

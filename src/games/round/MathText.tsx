@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, type Role } from 'react-native';
+import { fonts } from '../../styles/theme';
+
+interface MathTextProps {
+  text: string;
+  size: number;
+  color: string;
+  numberColor: string;
+  role: Role;
+  isBold?: boolean;
+}
+
+/** A sentence with its numbers in bold and colour. */
+export function MathText({ text, size, color, numberColor, role, isBold }: MathTextProps): ReactNode {
+  // split() with a capture group puts the numbers at the odd indices.
+  const segments = text.split(/(\$?\d+(?:[:/]\d+)?¢?)/);
+  const font = {
+    fontFamily: isBold ? fonts.math : fonts.body,
+    fontSize: size,
+    lineHeight: size * 1.25,
+    color,
+  };
+  return (
+    <Text role={role} allowFontScaling={false} style={[styles.text, font]}>
+      {segments.map((segment, index) =>
+        index % 2 === 0 ? (
+          segment
+        ) : (
+          <Text key={index} style={[styles.number, { color: numberColor }]}>
+            {segment}
+          </Text>
+        ),
+      )}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flex: 1, textAlign: 'center' },
+  number: { fontFamily: fonts.math },
+});
