@@ -1,0 +1,14 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { useEffect, useState, type ReactNode } from 'react';
+import { App } from '../App';
+import type { Services } from '../src/services/types';
+import { createDevServices } from './devServices';
+
+function DevApp(): ReactNode {
+  const [services, setServices] = useState<Services | null>(null);
+  useEffect(() => void createDevServices().then(setServices), []);
+  return services && <App services={services} />;
+}
+
+registerRootComponent(DevApp);

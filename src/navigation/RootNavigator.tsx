@@ -1,0 +1,63 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { lazy, Suspense, useState, type ReactElement, type ReactNode } from 'react';
+import { GameBoundary } from '../screens/game/GameBoundary';
+import { SkillLaunchScreen } from '../screens/game/SkillLaunchScreen';
+import { CreateExplorerScreen } from '../screens/onboarding/CreateExplorerScreen';
+import { ResultsScreen } from '../screens/results/ResultsScreen';
+import type { RootParams } from '../screens/routes';
+import { useAppSelector } from '../store/hooks';
+import { selectActiveExplorer } from '../store/selectors';
+import { useTheme } from '../styles/theme';
+import { TabNavigator } from './TabNavigator';
+import { useAudioSettings } from './useAudioSettings';
+
+const Stack = createNativeStackNavigator<RootParams>();
+
+const LessonScreen = lazy(() => import('../screens/game/LessonScreen'));
+const GameScreen = lazy(() => import('../screens/game/GameScreen'));
+
+// iOS swipes back from anywhere on the screen, which would steal a game's drags.
+const GAME_OPTIONS = { gestureEnabled: false, fullScreenGestureEnabled: false, animation: 'fade' } as const;
+
+function renderGameLayout({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <GameBoundary>
+      <Suspense>{children}</Suspense>
+    </GameBoundary>
+  );
+}
+
+export function RootNavigator(): ReactNode {
+  const { isDark, primary, page, card, text, border } = useTheme();
+  const hasExplorer = useAppSelector((state) => selectActiveExplorer(state) !== undefined);
+  const [isVideoOpen, setIsVideoOpen] = useState(false);
+  useAudioSettings(!isVideoOpen);
+  const colors = { ...DefaultTheme.colors, primary, background: page, card, text, border };
+  return (
+    <NavigationContainer
+      theme={{ ...DefaultTheme, dark: isDark, colors }}
+      documentTitle={{ enabled: false }}
+      onStateChange={(state) => setIsVideoOpen(state?.routes.at(-1)?.name === 'VideoPlayer')}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <Suspense>{children}</Suspense>}
+      >
+        {hasExplorer ? (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="SkillLaunch" component={SkillLaunchScreen} layout={renderGameLayout} />
+            <Stack.Group screenOptions={GAME_OPTIONS} screenLayout={renderGameLayout}>
+              <Stack.Screen name="Lesson" component={LessonScreen} />
+              <Stack.Screen name="Game" component={GameScreen} />
+              <Stack.Screen name="Results" component={ResultsScreen} />
+            </Stack.Group>
+          </>
+        ) : (
+          <Stack.Screen name="CreateExplorer" component={CreateExplorerScreen} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

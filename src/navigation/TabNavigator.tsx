@@ -1,0 +1,45 @@
+import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import { Suspense, type ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../components/Icon';
+import { MapScreen } from '../screens/map/MapScreen';
+import type { TabParams } from '../screens/routes';
+import { fonts, useTheme } from '../styles/theme';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+const TAB_BAR_HEIGHT = 66;
+
+function createTabOptions(
+  title: string,
+  icon: 'map' | 'flash' | 'play-circle' | 'paw',
+): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarAccessibilityLabel: title,
+    tabBarIcon: ({ focused, color }) => (
+      <Icon name={focused ? icon : `${icon}-outline`} color={color} size={28} />
+    ),
+  };
+}
+
+export function TabNavigator(): ReactNode {
+  const theme = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenLayout={({ children }) => <Suspense>{children}</Suspense>}
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: theme.primaryText,
+        tabBarInactiveTintColor: theme.mutedText,
+        tabBarLabelPosition: 'below-icon',
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: { fontFamily: fonts.heading, fontWeight: 'normal', fontSize: 13, lineHeight: 18 },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 4 },
+      }}
+    >
+      <Tab.Screen name="Map" component={MapScreen} options={createTabOptions('Map', 'map')} />
+    </Tab.Navigator>
+  );
+}

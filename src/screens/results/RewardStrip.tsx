@@ -1,0 +1,51 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { coin, gem } from '../../assets/art/common';
+import { AppText } from '../../components/AppText';
+import { Picture } from '../../components/Picture';
+import { formatCount } from '../../engine/words';
+import { palette, radii, spacing } from '../../styles/theme';
+
+const COUNT_UP_INTERVAL_MS = 90;
+
+export function RewardStrip({ coins, gems }: { coins: number; gems: number }): ReactNode {
+  const [shownCoins, setShownCoins] = useState(0);
+  useEffect(() => {
+    if (shownCoins >= coins) return undefined;
+    const timer = setTimeout(() => setShownCoins(shownCoins + 1), COUNT_UP_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, [shownCoins, coins]);
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`You earned ${formatCount(coins, 'coin')} and ${formatCount(gems, 'gem')}`}
+      style={styles.strip}
+    >
+      <Picture source={coin} size={34} />
+      <AppText variant="heading" color={palette.ink} style={styles.coins}>
+        {formatCount(shownCoins, 'coin')}
+      </AppText>
+      <Picture source={gem} size={34} />
+      <AppText variant="heading" color={palette.ink}>
+        {formatCount(gems, 'gem')}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    padding: 10,
+    borderRadius: radii.medium,
+    backgroundColor: palette.cream,
+  },
+  coins: { marginRight: spacing.medium },
+});
