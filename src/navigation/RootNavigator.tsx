@@ -16,6 +16,8 @@ const Stack = createNativeStackNavigator<RootParams>();
 
 const LessonScreen = lazy(() => import('../screens/game/LessonScreen'));
 const GameScreen = lazy(() => import('../screens/game/GameScreen'));
+const SwitchExplorerScreen = lazy(() => import('../screens/profiles/SwitchExplorerScreen'));
+const GrownUpsNavigator = lazy(() => import('./GrownUpsNavigator'));
 
 // iOS swipes back from anywhere on the screen, which would steal a game's drags.
 const GAME_OPTIONS = { gestureEnabled: false, fullScreenGestureEnabled: false, animation: 'fade' } as const;
@@ -47,6 +49,7 @@ export function RootNavigator(): ReactNode {
         {hasExplorer ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="SwitchExplorer" component={SwitchExplorerScreen} />
             <Stack.Screen name="SkillLaunch" component={SkillLaunchScreen} layout={renderGameLayout} />
             <Stack.Group screenOptions={GAME_OPTIONS} screenLayout={renderGameLayout}>
               <Stack.Screen name="Lesson" component={LessonScreen} />
@@ -57,6 +60,12 @@ export function RootNavigator(): ReactNode {
         ) : (
           <Stack.Screen name="CreateExplorer" component={CreateExplorerScreen} />
         )}
+        {/* A changed navigationKey removes the route when the first explorer arrives or the last is deleted. */}
+        <Stack.Screen
+          name="GrownUps"
+          navigationKey={hasExplorer ? 'family' : 'first-launch'}
+          component={GrownUpsNavigator}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );

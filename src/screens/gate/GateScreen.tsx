@@ -1,0 +1,104 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { lock as lockPicture } from '../../assets/art/common';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Page } from '../../components/Page';
+import { Picture } from '../../components/Picture';
+import { TextField } from '../../components/TextField';
+import { judgeGateInput, MAX_FAILED_COUNT, pickGateQuestion } from '../../engine/parentGate';
+import { createRandom } from '../../engine/random';
+import { formatCount } from '../../engine/words';
+import { useServices } from '../../services/ServicesContext';
+import { spacing } from '../../styles/theme';
+import { useGateLock } from './useGateLock';
+
+const TITLE = 'For grown-ups';
+
+function LockNotice({ seconds }: { seconds: number }): ReactNode {
+  return (
+    <Card style={[styles.card, styles.notice]}>
+      <Picture source={lockPicture} size={88} />
+      <AppText variant="heading" role="alert" isCentered>
+        Locked after three wrong answers
+      </AppText>
+      <AppText role="timer" isCentered>{`Try again in ${formatCount(seconds, 'second')}.`}</AppText>
+    </Card>
+  );
+}
+
+interface GateScreenProps {
+  onPass(): void;
+  onBack(): void;
+}
+
+export function GateScreen({ onPass, onBack }: GateScreenProps): ReactNode {
+  const { createSeed } = useServices();
+  const gateLock = useGateLock();
+  const [question, setQuestion] = useState(() => pickGateQuestion(createRandom(createSeed())));
+  const [input, setInput] = useState('');
+  const [error, setError] = useState<string | null>(null);
+
+  if (!gateLock || gateLock.lockedSeconds > 0) {
+    return (
+      <Page title={TITLE} onBack={onBack} isCentered>
+        {gateLock && <LockNotice seconds={gateLock.lockedSeconds} />}
+      </Page>
+    );
+  }
+
+  const submitInput = (): void => {
+    const verdict = judgeGateInput(question, input);
+    if (verdict === 'incomplete') {
+      setError('Type the answer as a number.');
+    } else if (verdict === 'right') {
+      gateLock.resetLock();
+      onPass();
+    } else {
+      const remainingCount = MAX_FAILED_COUNT - gateLock.failedCount - 1;
+      const message = `Not quite. Here is a new one. ${formatCount(remainingCount, 'try', 'tries')} left.`;
+      gateLock.recordFailure();
+      setQuestion(pickGateQuestion(createRandom(createSeed()), question));
+      setInput('');
+      setError(remainingCount > 0 ? message : null);
+    }
+  };
+
+  return (
+    <Page
+      title={TITLE}
+      onBack={onBack}
+      isCentered
+      footer={<Button label="Continue" variant="accent" soundEffect={null} onPress={submitInput} />}
+    >
+      <Card style={styles.card}>
+        <View style={styles.introduction}>
+          <Picture source={lockPicture} size={48} />
+          <AppText style={styles.introductionText}>Answer this to open progress and settings.</AppText>
+        </View>
+        <AppText variant="number" isCentered style={styles.question}>
+          {`${question.left} × ${question.right} = ?`}
+        </AppText>
+        <TextField
+          label="Answer"
+          value={input}
+          error={error}
+          inputMode="numeric"
+          autoFocus
+          submitBehavior="submit"
+          onChangeText={setInput}
+          onSubmitEditing={submitInput}
+        />
+      </Card>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { width: '100%', maxWidth: 440, alignSelf: 'center' },
+  notice: { alignItems: 'center', paddingVertical: 2 * spacing.medium },
+  introduction: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  introductionText: { flex: 1 },
+  question: { fontSize: 40, lineHeight: 56 },
+});

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { Pressable, Switch } from 'react-native';
+import type { IconName } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { palette } from '../../styles/theme';
+
+const TRACK_COLORS = { true: palette.cyan, false: palette.slate };
+
+interface SwitchRowProps {
+  icon: IconName;
+  color: string;
+  title: string;
+  subtitle: string;
+  value: boolean;
+  onChange(value: boolean): void;
+}
+
+/** The whole row is the touch target; assistive technology sees only the switch. */
+export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactNode {
+  return (
+    <Pressable accessible={false} tabIndex={-1} onPress={() => onChange(!value)}>
+      <ListRow
+        {...rowProps}
+        accessory={
+          <Switch
+            aria-label={rowProps.title}
+            value={value}
+            trackColor={TRACK_COLORS}
+            thumbColor={palette.white}
+            onValueChange={onChange}
+          />
+        }
+      />
+    </Pressable>
+  );
+}
