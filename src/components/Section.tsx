@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../styles/theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
 
@@ -13,7 +12,7 @@ interface SectionProps {
 /** A card that starts with a heading. */
 export function Section({ title, caption, children }: SectionProps): ReactNode {
   return (
-    <Card>
+    <Card role="region" aria-label={title}>
       <View style={styles.header}>
         <AppText variant="heading" role="heading">
           {title}
@@ -25,4 +24,4 @@ export function Section({ title, caption, children }: SectionProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: spacing.small / 4 } });
+const styles = StyleSheet.create({ header: { gap: 2 } });

@@ -64,7 +64,7 @@ export default function SwitchExplorerScreen({ navigation }: RootScreenProps<'Sw
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 12 },
   card: {
-    width: '48%',
+    width: '47%',
     alignItems: 'center',
     gap: spacing.small,
     padding: spacing.small,

@@ -1,4 +1,5 @@
 import { useSyncExternalStore, type ReactNode } from 'react';
+import { ListRow } from '../../components/ListRow';
 import { Page } from '../../components/Page';
 import { Section } from '../../components/Section';
 import { useServices } from '../../services/ServicesContext';
@@ -21,6 +22,13 @@ export function SettingsScreen({ navigation }: GrownUpsScreenProps<'Settings'>):
   return (
     <Page title="Settings" onBack={navigation.goBack}>
       <Section title="Family">
+        <ListRow
+          icon="paw"
+          color={theme.accentText}
+          title="Explorers"
+          subtitle="Add, rename or delete a profile"
+          onPress={() => navigation.navigate('Profiles')}
+        />
         <AccountRow onPress={() => navigation.navigate('Account')} />
       </Section>
       <Section title="Audio">
@@ -28,7 +36,7 @@ export function SettingsScreen({ navigation }: GrownUpsScreenProps<'Settings'>):
           icon="chatbubble-ellipses"
           color={theme.primaryText}
           title="Voice"
-          subtitle={isVoiceMissing ? 'No reading voice found on this device' : 'Reads every question aloud'}
+          subtitle={isVoiceMissing ? 'No voice found on this device' : 'Reads every question aloud'}
           value={settings.voice}
           onChange={(voice) => dispatch(settingsChanged({ voice }))}
         />
@@ -50,6 +58,22 @@ export function SettingsScreen({ navigation }: GrownUpsScreenProps<'Settings'>):
         />
       </Section>
       <TimerSetting value={settings.timers} onChange={(timers) => dispatch(settingsChanged({ timers }))} />
+      <Section title="About">
+        <ListRow
+          icon="shield-checkmark"
+          color={theme.rightText}
+          title="Privacy"
+          subtitle="No ads, purchases or tracking"
+          onPress={() => navigation.navigate('Privacy')}
+        />
+        <ListRow
+          icon="heart"
+          color={theme.wrongText}
+          title="Credits"
+          subtitle="Pictures, type, sound and videos"
+          onPress={() => navigation.navigate('Credits')}
+        />
+      </Section>
     </Page>
   );
 }

@@ -10,7 +10,7 @@ import { useTheme } from '../../styles/theme';
 type TimerMode = Settings['timers'];
 
 const OPTIONS: { mode: TimerMode; icon: IconName; title: string; subtitle: string }[] = [
-  { mode: 'standard', icon: 'timer', title: 'Standard', subtitle: 'A gentle race against the clock' },
+  { mode: 'standard', icon: 'timer', title: 'Standard', subtitle: 'The usual time for each question' },
   { mode: 'relaxed', icon: 'hourglass', title: 'Relaxed', subtitle: 'Twice as long for each question' },
   { mode: 'off', icon: 'infinite', title: 'Off', subtitle: 'No time limit at all' },
 ];
@@ -23,7 +23,7 @@ interface TimerSettingProps {
 export function TimerSetting({ value, onChange }: TimerSettingProps): ReactNode {
   const theme = useTheme();
   return (
-    <Section title="Timers" caption="Only a few games are timed. Rewards stay the same.">
+    <Section title="Timers" caption="For the few games that race the clock.">
       <View role="radiogroup" aria-label="Timers">
         {OPTIONS.map(({ mode, ...rowProps }) => {
           const isSelected = mode === value;

@@ -29,4 +29,5 @@ export async function openDashboard(page: Page) {
 /** Starts on the Map. */
 export async function openSettings(page: Page) {
   await openDashboard(page);
+  await getButton(page, 'Settings').tap();
 }
