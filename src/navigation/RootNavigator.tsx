@@ -18,6 +18,7 @@ const LessonScreen = lazy(() => import('../screens/game/LessonScreen'));
 const GameScreen = lazy(() => import('../screens/game/GameScreen'));
 const SwitchExplorerScreen = lazy(() => import('../screens/profiles/SwitchExplorerScreen'));
 const GrownUpsNavigator = lazy(() => import('./GrownUpsNavigator'));
+const VideoPlayerScreen = lazy(() => import('../screens/videos/VideoPlayerScreen'));
 
 // iOS swipes back from anywhere on the screen, which would steal a game's drags.
 const GAME_OPTIONS = { gestureEnabled: false, fullScreenGestureEnabled: false, animation: 'fade' } as const;
@@ -51,6 +52,7 @@ export function RootNavigator(): ReactNode {
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="SwitchExplorer" component={SwitchExplorerScreen} />
             <Stack.Screen name="SkillLaunch" component={SkillLaunchScreen} layout={renderGameLayout} />
+            <Stack.Screen name="VideoPlayer" component={VideoPlayerScreen} layout={renderGameLayout} />
             <Stack.Group screenOptions={GAME_OPTIONS} screenLayout={renderGameLayout}>
               <Stack.Screen name="Lesson" component={LessonScreen} />
               <Stack.Screen name="Game" component={GameScreen} />

@@ -1,5 +1,5 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
-import { Suspense, type ReactNode } from 'react';
+import { lazy, Suspense, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon';
 import { MapScreen } from '../screens/map/MapScreen';
@@ -7,6 +7,8 @@ import type { TabParams } from '../screens/routes';
 import { fonts, useTheme } from '../styles/theme';
 
 const Tab = createBottomTabNavigator<TabParams>();
+
+const VideosScreen = lazy(() => import('../screens/videos/VideosScreen'));
 
 const TAB_BAR_HEIGHT = 66;
 
@@ -40,6 +42,11 @@ export function TabNavigator(): ReactNode {
       }}
     >
       <Tab.Screen name="Map" component={MapScreen} options={createTabOptions('Map', 'map')} />
+      <Tab.Screen
+        name="Videos"
+        component={VideosScreen}
+        options={createTabOptions('Videos', 'play-circle')}
+      />
     </Tab.Navigator>
   );
 }

@@ -1,0 +1,66 @@
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { Picture } from '../../components/Picture';
+import { Touchable } from '../../components/Touchable';
+import type { Video } from '../../engine/playlists';
+import { palette, radii, spacing, useTheme } from '../../styles/theme';
+import { formatDuration } from './formatDuration';
+
+interface VideoTileProps {
+  video: Video;
+  art: number;
+  isOnline: boolean;
+  /** False for guests, whose app contacts nobody until a video is tapped. */
+  canLoadThumbnail: boolean;
+  onPress(): void;
+}
+
+export function VideoTile({ video, art, isOnline, canLoadThumbnail, onPress }: VideoTileProps): ReactNode {
+  const theme = useTheme();
+  const { title, thumbUrl, durationSec, publisher } = video;
+  return (
+    <Touchable
+      label={title}
+      disabled={!isOnline}
+      style={[styles.tile, { backgroundColor: theme.card, borderColor: theme.border }]}
+      onPress={onPress}
+    >
+      <View style={[styles.thumbnail, !isOnline && styles.faded]}>
+        <Picture source={art} contentFit="cover" style={StyleSheet.absoluteFill} />
+        {canLoadThumbnail && thumbUrl !== null && (
+          <Image accessibilityLabel="" source={thumbUrl} style={StyleSheet.absoluteFill} />
+        )}
+        <View style={styles.playBadge}>
+          <Icon name={isOnline ? 'play' : 'cloud-offline'} color={palette.ink} size={20} />
+        </View>
+      </View>
+      <View style={styles.text}>
+        <AppText variant="label" numberOfLines={2}>
+          {title}
+        </AppText>
+        <AppText variant="caption" numberOfLines={1}>
+          {durationSec === null ? publisher : `${formatDuration(durationSec)} • ${publisher}`}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { width: 164, borderRadius: radii.medium, borderBottomWidth: 4, overflow: 'hidden' },
+  thumbnail: { height: 96, alignItems: 'flex-end', justifyContent: 'flex-end' },
+  faded: { opacity: 0.5 },
+  playBadge: {
+    width: 36,
+    height: 36,
+    margin: 6,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: palette.white,
+  },
+  text: { flexGrow: 1, justifyContent: 'space-between', minHeight: 78, padding: spacing.small },
+});
