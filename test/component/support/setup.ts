@@ -1,13 +1,24 @@
 import 'react-native-gesture-handler/jestSetup';
 import { setUpTests } from 'react-native-reanimated';
 
+const FRAME_INTERVAL_MS = 50;
+
 setUpTests();
 
 beforeAll(async () => {
   // Reanimated creates its frame-callback registry in a real timer that it schedules on import.
   await new Promise((resolve) => setTimeout(resolve, 20));
   jest.useFakeTimers();
+  global.requestAnimationFrame = (callback) =>
+    Number(setTimeout(() => callback(performance.now()), FRAME_INTERVAL_MS));
+  global.cancelAnimationFrame = (frameId) => clearTimeout(frameId);
 });
+
+// Fake timers reorder zero-delay timeouts, but the UI thread runs worklets in the order they were scheduled.
+jest.mock('react-native-worklets', () => ({
+  ...jest.requireActual('react-native-worklets'),
+  scheduleOnUI: (worklet, ...parameters) => setTimeout(worklet, 1, ...parameters),
+}));
 
 jest.mock(
   'react-native-safe-area-context',
