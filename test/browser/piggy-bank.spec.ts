@@ -1,0 +1,22 @@
+import { expect, test } from './support/fixtures';
+import { openControl } from './support/openControl';
+
+test('the belt carries its coins along, and moves on after a tap', async ({ page }) => {
+  const driver = await openControl(page, 'coins', 'Save!');
+  const coin = page.getByLabel(/^Add a/).first();
+  await driver.tapElement(/^Add a/);
+  const initialBounds = await coin.boundingBox();
+
+  await driver.advanceTime(1000);
+
+  expect(Math.abs((await coin.boundingBox()).x - initialBounds.x)).toBeGreaterThan(20);
+});
+
+test('with Reduce Motion on, a coin flicked off the belt lands in the bank', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  const driver = await openControl(page, 'coins', 'Save!');
+
+  await driver.dragElement('Add a nickel', /^Piggy bank/);
+
+  await expect(page.getByLabel('Piggy bank: 1 nickel')).toBeVisible();
+});
