@@ -10,6 +10,7 @@ import mathFont from './src/assets/fonts/Numpaw-Bold.ttf';
 import bodyFont from './src/assets/fonts/Numpaw-Regular.ttf';
 import { ToastHost } from './src/components/ToastHost';
 import { RootNavigator } from './src/navigation/RootNavigator';
+import { SyncTriggers } from './src/screens/account/SyncTriggers';
 import { SaveFailureBanner } from './src/screens/storage/SaveFailureBanner';
 import { StorageProblemScreen } from './src/screens/storage/StorageProblemScreen';
 import { ServicesContext } from './src/services/ServicesContext';
@@ -52,6 +53,7 @@ export function App({ services }: { services: Services }): ReactNode {
         <SafeAreaProvider>
           <StatusBar style="auto" />
           <AppContent />
+          <SyncTriggers />
           <SaveFailureBanner />
           <ToastHost />
         </SafeAreaProvider>

@@ -24,6 +24,19 @@ const ACCESSED_API_REASONS = {
 /** Collected only after a parent signs in, and only to sync. */
 const COLLECTED_DATA_TYPES = ['UserID', 'EmailAddress', 'Name', 'GameplayContent'];
 
+const appleClientId = process.env.EXPO_PUBLIC_APPLE_CLIENT_ID;
+const googleIosClientId = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID;
+
+function listSignInPlugins(): NonNullable<ExpoConfig['plugins']> {
+  const plugins: ExpoConfig['plugins'] = [];
+  if (appleClientId) plugins.push('expo-apple-authentication');
+  if (googleIosClientId) {
+    const iosUrlScheme = googleIosClientId.split('.').reverse().join('.');
+    plugins.push(['@react-native-google-signin/google-signin', { iosUrlScheme }]);
+  }
+  return plugins;
+}
+
 const config: ExpoConfig = {
   name: 'Numberpaw',
   slug: 'numberpaw',
@@ -37,6 +50,7 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     requireFullScreen: true,
+    usesAppleSignIn: Boolean(appleClientId),
     config: { usesNonExemptEncryption: false },
     privacyManifests: {
       NSPrivacyTracking: false,
@@ -77,6 +91,7 @@ const config: ExpoConfig = {
     ],
     ['expo-video', { supportsBackgroundPlayback: false, supportsPictureInPicture: false }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    ...listSignInPlugins(),
   ],
 };
 

@@ -1,8 +1,9 @@
 import { Platform } from 'react-native';
-import { createDeviceServices } from '../src/services/deviceServices';
+import { createLocalServices } from '../src/services/localServices';
 import type { Services } from '../src/services/types';
 import { deferMusicUntilInput } from './standIns/browserSound';
 import { browserSecureStorage } from './standIns/browserSecureStorage';
+import { SAMPLE_PROVIDERS } from './standIns/sampleProviders';
 
 /** Reads `scenario`, `level` and `seed` from the page's query string. */
 async function createBrowserServices(deviceServices: Services): Promise<Services> {
@@ -12,6 +13,7 @@ async function createBrowserServices(deviceServices: Services): Promise<Services
     ...deviceServices,
     secureStorage: browserSecureStorage,
     sound: deferMusicUntilInput(deviceServices.sound),
+    signInProviders: SAMPLE_PROVIDERS,
   };
 
   if (seed) {
@@ -30,6 +32,11 @@ async function createBrowserServices(deviceServices: Services): Promise<Services
 }
 
 export async function createDevServices(): Promise<Services> {
-  const deviceServices = createDeviceServices();
+  const deviceServices: Services = {
+    ...createLocalServices(),
+    // The emulators listen on loopback only, so a phone previews as a guest.
+    signInProviders: [],
+    loadCloud: async () => (await import('./emulators/browserCloud')).browserCloud,
+  };
   return Platform.OS === 'web' ? createBrowserServices(deviceServices) : deviceServices;
 }

@@ -13,6 +13,9 @@ export function createExplorer(identity: Pick<Profile, 'id' | 'nickname' | 'petI
       gems: 0,
       updatedAt: now,
       balanceUpdatedAt: now,
+      earningsByDevice: {},
+      forgivenCoins: 0,
+      forgivenGems: 0,
       pinnedSkillId: null,
       petIds: [identity.petId],
       badgeIds: [],
@@ -25,6 +28,11 @@ export function createExplorer(identity: Pick<Profile, 'id' | 'nickname' | 'petI
     openSession: null,
     unarchivedSessions: [],
     seenControlIds: [],
+    sync: {
+      queue: { profile: [], skillProgress: [], ownership: [], dailyPlay: [], sessions: [] },
+      backlogMonth: null,
+      cursors: { state: 0, dailyPlay: 0, sessions: 0 },
+    },
   };
 }
 
@@ -35,6 +43,8 @@ export function createDevice(id: string, now: number): Device {
     activeProfileId: null,
     settings: { voice: true, sound: true, music: true, timers: 'standard' },
     acknowledgedKeys: [],
+    account: null,
+    pendingDeletions: [],
   };
 }
 

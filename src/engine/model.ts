@@ -5,12 +5,15 @@ import { TRICK_IDS } from '../data/tricks';
 
 const count = v.pipe(v.number(), v.integer(), v.minValue(0));
 /** Milliseconds since the Unix epoch. */
-const timestamp = v.pipe(v.number(), v.integer());
+const timestamp = v.pipe(count, v.maxValue(Date.UTC(9999, 0)));
 /** A calendar date in the device's time zone, as yyyy-MM-dd. */
 const localDate = v.pipe(v.string(), v.isoDate());
 const level = v.pipe(count, v.minValue(1), v.maxValue(MAX_LEVEL));
 const skillId = v.picklist(SKILL_IDS);
 const petId = v.picklist(PET_IDS);
+
+/** The totals of the sessions played on one device. A refund lowers `coins`, so `revision` orders the values. */
+const earningsSchema = v.object({ coins: count, gems: count, revision: count });
 
 export const profileSchema = v.object({
   id: v.string(),
@@ -24,6 +27,11 @@ export const profileSchema = v.object({
   updatedAt: timestamp,
   /** Last change to `coins` or `gems`; separate so that a rename cannot overwrite a balance in a merge. */
   balanceUpdatedAt: timestamp,
+  /** Each device writes only its own entry, so a merge counts every session once without reading history. */
+  earningsByDevice: v.record(v.string(), earningsSchema),
+  /** Total shortfall from spending the same coins or gems on two offline devices. */
+  forgivenCoins: count,
+  forgivenGems: count,
   pinnedSkillId: v.nullable(skillId),
   petIds: v.array(petId),
   badgeIds: v.array(v.string()),
@@ -113,6 +121,23 @@ export const ownershipSchema = v.object({
   updatedAt: timestamp,
 });
 
+const recordKeys = v.array(v.string());
+
+const syncMarksSchema = v.object({
+  /** Keys of the records that await upload. A session's key is yyyy-MM/id. */
+  queue: v.object({
+    profile: recordKeys,
+    skillProgress: recordKeys,
+    ownership: recordKeys,
+    dailyPlay: recordKeys,
+    sessions: recordKeys,
+  }),
+  /** All history from this yyyy-MM onward also awaits upload, without being listed in `queue`. */
+  backlogMonth: v.nullable(v.string()),
+  /** Server times up to which each part has been downloaded. `state` is the profile, skills and items. */
+  cursors: v.object({ state: v.number(), dailyPlay: v.number(), sessions: v.number() }),
+});
+
 /** Everything that play needs about one child. Its size is bounded, and it is saved in one write. */
 export const explorerSchema = v.object({
   profile: profileSchema,
@@ -127,6 +152,7 @@ export const explorerSchema = v.object({
   unarchivedSessions: v.array(sessionLogSchema),
   /** Controls that the guide hand has already demonstrated. */
   seenControlIds: v.array(v.string()),
+  sync: syncMarksSchema,
 });
 
 const settingsSchema = v.object({
@@ -136,6 +162,12 @@ const settingsSchema = v.object({
   timers: v.picklist(['standard', 'relaxed', 'off']),
 });
 
+const accountSchema = v.object({
+  userId: v.string(),
+  providerId: v.picklist(['apple.com', 'google.com']),
+  email: v.nullable(v.string()),
+});
+
 export const deviceSchema = v.object({
   id: v.string(),
   createdAt: timestamp,
@@ -143,6 +175,10 @@ export const deviceSchema = v.object({
   settings: settingsSchema,
   /** Storage keys of unreadable records that the user has been told about. */
   acknowledgedKeys: v.array(v.string()),
+  /** Null for a guest. Stored here so that start-up needs no Firebase call. */
+  account: v.nullable(accountSchema),
+  /** Explorers removed from this device whose cloud documents still have to be deleted. */
+  pendingDeletions: v.array(v.object({ profileId: v.string(), ownerUserId: v.string() })),
 });
 
 export type Profile = v.InferOutput<typeof profileSchema>;
@@ -158,6 +194,8 @@ export type DailyCounts = v.InferOutput<typeof dailyCountsSchema>;
 export type DailyPlay = v.InferOutput<typeof dailyPlaySchema>;
 export type Ownership = v.InferOutput<typeof ownershipSchema>;
 export type Explorer = v.InferOutput<typeof explorerSchema>;
+export type SyncMarks = v.InferOutput<typeof syncMarksSchema>;
+export type Account = v.InferOutput<typeof accountSchema>;
 export type Settings = v.InferOutput<typeof settingsSchema>;
 export type Device = v.InferOutput<typeof deviceSchema>;
 

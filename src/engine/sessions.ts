@@ -62,6 +62,12 @@ export function closeSession(explorer: Explorer): Explorer {
   };
 }
 
+/** A split waits while a guessing run can still refund coins, or the next session's earnings would be negative. */
+export function shouldSplitSession({ openSession }: Explorer): boolean {
+  if (!openSession) return false;
+  return openSession.answers.length >= MAX_SESSION_ANSWERS && openSession.fastRun.coinsPaid === 0;
+}
+
 /** Closes the open session and continues it under `nextId`, keeping the guessing run. */
 export function splitSession(explorer: Explorer, nextId: string, now: number): Explorer {
   if (!explorer.openSession) return explorer;
@@ -82,13 +88,21 @@ export function addPlayTime(explorer: Explorer, activeSeconds: number, context: 
   };
 }
 
-function addToBalance(profile: Profile, coinDelta: number, gemDelta: number, now: number): Profile {
+function addToBalance(
+  profile: Profile,
+  coinDelta: number,
+  gemDelta: number,
+  { now, deviceId }: UpdateContext,
+): Profile {
   if (coinDelta === 0 && gemDelta === 0) return profile;
+  const { coins, gems, revision } = profile.earningsByDevice[deviceId] ?? { coins: 0, gems: 0, revision: 0 };
+  const earnings = { coins: Math.max(0, coins + coinDelta), gems: gems + gemDelta, revision: revision + 1 };
   return {
     ...profile,
     coins: Math.max(0, profile.coins + coinDelta),
     gems: profile.gems + gemDelta,
     balanceUpdatedAt: advanceTimestamp(profile.balanceUpdatedAt, now),
+    earningsByDevice: { ...profile.earningsByDevice, [deviceId]: earnings },
   };
 }
 
@@ -131,7 +145,7 @@ export function recordAnswer(explorer: Explorer, report: AnswerReport, context: 
   const answers = [...openSession.answers, { correct, responseMs, level, at: now }];
   const rewarded: Explorer = {
     ...explorer,
-    profile: addToBalance(explorer.profile, coinDelta, gemDelta, now),
+    profile: addToBalance(explorer.profile, coinDelta, gemDelta, context),
     openSession: { ...openSession, session, answers, fastRun, rewardLimit },
   };
   const dailyDelta = { coinsEarnedToday: coinDelta, answerCount: 1, correctCount: Number(correct) };

@@ -1,25 +1,11 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { getRandomValues, randomUUID } from 'expo-crypto';
-import { systemClock } from './clock';
-import { deviceHaptics } from './haptics';
-import { deviceNetwork } from './network';
-import { deviceSecureStorage } from './secureStorage';
-import { createSound } from './sound';
-import { createSpeech } from './speech';
+import { createLocalServices } from './localServices';
+import { listSignInProviders } from './signIn/providers';
 import type { Services } from './types';
 
 export function createDeviceServices(): Services {
-  const sound = createSound();
   return {
-    storage: AsyncStorage,
-    secureStorage: deviceSecureStorage,
-    clock: systemClock,
-    speech: createSpeech(sound.setMusicDucked),
-    sound,
-    haptics: deviceHaptics,
-    network: deviceNetwork,
-    createId: () => randomUUID(),
-    createSeed: () => getRandomValues(new Int32Array(1))[0] ?? 0,
-    resolveVideoSource: (videoUrl) => videoUrl,
+    ...createLocalServices(),
+    signInProviders: listSignInProviders(),
+    loadCloud: async () => (await import('./cloud/deviceCloud')).deviceCloud,
   };
 }

@@ -2,6 +2,7 @@ import { configureStore, type Store } from '@reduxjs/toolkit';
 import type { Services } from '../services/types';
 import { createPersistenceMiddleware } from './persistence';
 import { rootReducer, type AppDispatch, type RootState } from './rootReducer';
+import { syncScheduler } from './sync/syncScheduler';
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
@@ -15,6 +16,6 @@ export function createAppStore(services: Services): AppStore {
         thunk: { extraArgument: services },
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(createPersistenceMiddleware(services.storage)),
+      }).concat(createPersistenceMiddleware(services.storage), syncScheduler),
   });
 }

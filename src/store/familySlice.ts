@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { createDevice } from '../engine/explorer';
-import type { Device, Explorer, Settings } from '../engine/model';
+import type { Account, Device, Explorer, Settings } from '../engine/model';
 import type { UnreadableRecord } from '../services/storage/family';
 
 export interface FamilyState {
@@ -45,7 +45,21 @@ export const familySlice = createSlice({
       state.explorers[action.payload.profile.id] = action.payload;
     },
     explorerRemoved: (state, action: PayloadAction<string>) => {
+      const ownerUserId = state.explorers[action.payload]?.profile.ownerUserId;
+      if (ownerUserId) state.device.pendingDeletions.push({ profileId: action.payload, ownerUserId });
       delete state.explorers[action.payload];
+    },
+    deletionUploaded: ({ device }, action: PayloadAction<string>) => {
+      device.pendingDeletions = device.pendingDeletions.filter(
+        ({ profileId }) => profileId !== action.payload,
+      );
+    },
+    accountChanged: (state, action: PayloadAction<Account | null>) => {
+      state.device.account = action.payload;
+    },
+    deviceReset: (state) => {
+      state.device = createDevice(state.device.id, state.device.createdAt);
+      state.unreadableRecords = [];
     },
     explorerSelected: (state, action: PayloadAction<string>) => {
       state.device.activeProfileId = action.payload;
@@ -63,6 +77,9 @@ export const {
   saveSettled,
   explorerUpdated,
   explorerRemoved,
+  deletionUploaded,
+  accountChanged,
+  deviceReset,
   explorerSelected,
   settingsChanged,
 } = familySlice.actions;

@@ -73,14 +73,15 @@ export function createPersistenceMiddleware(storage: KeyValueStorage): Middlewar
     return (next) => (action) => {
       const previousDevice = getState().family.device;
       const result = next(action);
+      // The device goes first: it holds the pending deletion that must outlive a removed explorer.
+      if (getState().family.device !== previousDevice && !familyLoaded.match(action)) {
+        enqueueWrite('device', () => saveDevice(storage, getState().family.device));
+      }
       if (explorerUpdated.match(action)) {
         const { id } = action.payload.profile;
         enqueueWrite(id, () => writeExplorer(id));
       }
       if (explorerRemoved.match(action)) enqueueWrite(action.payload, () => writeExplorer(action.payload));
-      if (getState().family.device !== previousDevice && !familyLoaded.match(action)) {
-        enqueueWrite('device', () => saveDevice(storage, getState().family.device));
-      }
       return result;
     };
   };

@@ -7,8 +7,8 @@ import { summarizeRound, type RoundSummary } from '../engine/roundSummary';
 import {
   addPlayTime,
   closeSession,
-  MAX_SESSION_ANSWERS,
   recordAnswer,
+  shouldSplitSession,
   splitSession,
   startSession,
   type Activity,
@@ -38,14 +38,13 @@ export function readSkillDifficulty(skillId: SkillId): AppThunk<Difficulty> {
 export function submitAnswer(report: AnswerReport): AppThunk {
   return (dispatch, _getState, { createId }) =>
     dispatch(
-      updateActiveExplorer((explorer, context) => {
-        const isSessionFull = explorer.openSession?.answers.length === MAX_SESSION_ANSWERS;
-        return recordAnswer(
-          isSessionFull ? splitSession(explorer, createId(), context.now) : explorer,
+      updateActiveExplorer((explorer, context) =>
+        recordAnswer(
+          shouldSplitSession(explorer) ? splitSession(explorer, createId(), context.now) : explorer,
           report,
           context,
-        );
-      }),
+        ),
+      ),
     );
 }
 

@@ -1,18 +1,41 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { getPetAppearance } from '../engine/explorer';
 import type { PetAppearance } from '../data/pets';
-import type { Explorer, Settings } from '../engine/model';
+import type { Account, Explorer, Settings } from '../engine/model';
 import type { UnreadableReason } from '../services/storage/records';
 import type { RootState } from './rootReducer';
 
 const MASCOT: PetAppearance = { petId: 'fox' };
 
-/** Oldest first. */
-export const selectExplorers = createSelector(
+export function selectAccount(state: RootState): Account | null {
+  return state.family.device.account;
+}
+
+/** Every explorer on the device, hidden ones included, oldest first. */
+export const selectStoredExplorers = createSelector(
   [(state: RootState) => state.family.explorers],
   (explorers): Explorer[] =>
     Object.values(explorers).sort((a, b) => a.profile.createdAt - b.profile.createdAt),
 );
+
+/** Oldest first. While an account is signed in, the explorers of other accounts are hidden. */
+export const selectExplorers = createSelector(
+  [selectStoredExplorers, selectAccount],
+  (explorers, account): Explorer[] =>
+    explorers.filter(
+      ({ profile: { ownerUserId } }) => !account || !ownerUserId || ownerUserId === account.userId,
+    ),
+);
+
+export function selectOwnedExplorers(state: RootState, userId: string | null): Explorer[] {
+  return selectStoredExplorers(state).filter(({ profile }) => profile.ownerUserId === userId);
+}
+
+export function selectPendingDeletionIds(state: RootState, userId: string): string[] {
+  return state.family.device.pendingDeletions
+    .filter(({ ownerUserId }) => ownerUserId === userId)
+    .map(({ profileId }) => profileId);
+}
 
 export function selectActiveExplorer(state: RootState): Explorer | undefined {
   const explorers = selectExplorers(state);

@@ -25,6 +25,8 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     createId: () => crypto.randomUUID(),
     createSeed: () => nextSeed++,
     resolveVideoSource: (videoUrl) => videoUrl,
+    signInProviders: [],
+    loadCloud: jest.fn(() => Promise.reject(new Error('loadCloud has no override in this test'))),
     ...overrides,
   };
 }

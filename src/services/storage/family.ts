@@ -4,6 +4,7 @@ import { removeHistory } from './history';
 import { readRecord, writeRecord, type KeyValueStorage, type UnreadableReason } from './records';
 
 const EXPLORER_PREFIX = 'numberpaw/explorer/';
+const CORRUPT_EXPLORER_PREFIX = 'numberpaw/corrupt-explorer/';
 // The device id is part of the key, so a replacement record never overwrites an unreadable one.
 const DEVICE_PREFIX = 'numberpaw/device/';
 
@@ -49,8 +50,28 @@ export function saveExplorer(storage: KeyValueStorage, explorer: Explorer): Prom
   return writeRecord(storage, EXPLORER_PREFIX + explorer.profile.id, explorer);
 }
 
+export function findUnreadableExplorer(
+  records: UnreadableRecord[],
+  profileId: string,
+): UnreadableRecord | undefined {
+  return records.find(({ key }) => key === EXPLORER_PREFIX + profileId);
+}
+
 /** History is removed first, so an interrupted removal leaves no orphaned answers. */
 export async function removeExplorer(storage: KeyValueStorage, profileId: string): Promise<void> {
   await removeHistory(storage, profileId);
   await storage.removeItem(EXPLORER_PREFIX + profileId);
+}
+
+/** Removes everything that the app has stored, unreadable records included, except the record of `deviceId`. */
+export async function clearFamily(storage: KeyValueStorage, deviceId: string): Promise<void> {
+  const keys = await storage.getAllKeys();
+  const familyKeys = keys.filter((key) => key.startsWith('numberpaw/') && key !== DEVICE_PREFIX + deviceId);
+  await Promise.all(familyKeys.map((key) => storage.removeItem(key)));
+}
+
+/** Copies a corrupt explorer record aside, so that the cloud's copy can take its key. */
+export async function backUpCorruptExplorer(storage: KeyValueStorage, profileId: string): Promise<void> {
+  const serialized = await storage.getItem(EXPLORER_PREFIX + profileId);
+  if (serialized !== null) await storage.setItem(CORRUPT_EXPLORER_PREFIX + profileId, serialized);
 }

@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 import { dailyPlaySchema, type DailyPlay, type SessionLog } from '../../engine/model';
+import { mergeDays } from '../../engine/sync/merge';
+import { getKeyMonth, getSessionMonth, listMonths } from '../../engine/sync/months';
 import { packedSessionSchema, packSession, unpackSession } from './packedSession';
 import { readRecord, removeRecords, writeRecord, type KeyValueStorage } from './records';
 
@@ -23,9 +25,13 @@ function getPageKey(profileId: string, month: string, pageIndex: number): string
   return `${getKeyPrefix(profileId)}${month}/${pageIndex}`;
 }
 
-/** Uses UTC, so that a session maps to the same yyyy-MM in every time zone. */
-function getSessionMonth({ session }: SessionLog): string {
-  return new Date(session.startedAt).toISOString().slice(0, 7);
+const lastWriteByStorage = new WeakMap<KeyValueStorage, Promise<void>>();
+
+/** Archiving and sync both read, modify and write pages, so their writes run one at a time. */
+function serializeWrite(storage: KeyValueStorage, write: () => Promise<void>): Promise<void> {
+  const result = (lastWriteByStorage.get(storage) ?? Promise.resolve()).then(write, write);
+  lastWriteByStorage.set(storage, result);
+  return result;
 }
 
 /** An unreadable page is returned as null: it keeps its index and is never overwritten. */
@@ -57,9 +63,8 @@ async function appendToMonth(
     ...(lastPage?.sessions ?? []),
     ...entries.sessions.filter(({ session }) => !storedIds.has(session.id)).map(packSession),
   ];
-  const keptDays = lastPage?.days.filter(({ date }) => !entries.days.some((day) => day.date === date)) ?? [];
 
-  let days = [...keptDays, ...entries.days];
+  let days = mergeDays([...(lastPage?.days ?? []), ...entries.days]);
   let pageIndex = lastPage ? pages.length - 1 : pages.length;
   do {
     const page: HistoryPage = { sessions: sessions.splice(0, MAX_PAGE_SESSIONS), days };
@@ -70,18 +75,19 @@ async function appendToMonth(
 }
 
 /** Idempotent: a session whose id is already stored is skipped. */
-export async function appendHistory(
+export function appendHistory(
   storage: KeyValueStorage,
   profileId: string,
   { sessions, days }: HistoryEntries,
 ): Promise<void> {
-  const months = new Set([...sessions.map(getSessionMonth), ...days.map(({ date }) => date.slice(0, 7))]);
-  for (const month of months) {
-    await appendToMonth(storage, profileId, month, {
-      sessions: sessions.filter((log) => getSessionMonth(log) === month),
-      days: days.filter(({ date }) => date.startsWith(month)),
-    });
-  }
+  return serializeWrite(storage, async () => {
+    for (const month of listMonths(sessions, days)) {
+      await appendToMonth(storage, profileId, month, {
+        sessions: sessions.filter((log) => getSessionMonth(log) === month),
+        days: days.filter(({ date }) => date.startsWith(month)),
+      });
+    }
+  });
 }
 
 export async function readHistory(
@@ -96,6 +102,12 @@ export async function readHistory(
   };
 }
 
+export async function listHistoryMonths(storage: KeyValueStorage, profileId: string): Promise<string[]> {
+  const prefix = getKeyPrefix(profileId);
+  const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+  return [...new Set(keys.map((key) => getKeyMonth(key.slice(prefix.length))))];
+}
+
 export function removeHistory(storage: KeyValueStorage, profileId: string): Promise<void> {
-  return removeRecords(storage, getKeyPrefix(profileId));
+  return serializeWrite(storage, () => removeRecords(storage, getKeyPrefix(profileId)));
 }

@@ -1,0 +1,73 @@
+import type { DailyPlay, Session, SessionLog } from '../../engine/model';
+import { applyCloudDays, applyCloudSessions, setCursor } from '../../engine/sync/cloudChanges';
+import {
+  decodeDocuments,
+  getProfilePath,
+  SUBCOLLECTIONS,
+  type Collection,
+} from '../../services/cloud/format';
+import { appendHistory } from '../../services/storage/history';
+import { readChangePages } from './changePages';
+import { applySyncUpdate, attemptStep, getExplorer, type SyncRun } from './syncRun';
+
+interface HistoryPart<T> {
+  cursorName: 'dailyPlay' | 'sessions';
+  collection: Collection<T>;
+  storePage(run: SyncRun, profileId: string, records: T[]): Promise<void> | void;
+}
+
+function storeDays(run: SyncRun, profileId: string, days: DailyPlay[]): void {
+  applySyncUpdate(run, profileId, (explorer) => applyCloudDays(explorer, days, run.clock.getTime()));
+}
+
+async function readSessionLogs(run: SyncRun, profileId: string, sessions: Session[]): Promise<SessionLog[]> {
+  const path = `${getProfilePath(run.userId, profileId)}/${SUBCOLLECTIONS.answers.name}`;
+  const sessionIds = sessions.map(({ id }) => id);
+  const answerLists = decodeDocuments(
+    SUBCOLLECTIONS.answers,
+    await run.database.getDocuments(path, sessionIds),
+  );
+  return sessions.flatMap((session) => {
+    const answers = answerLists.find(({ sessionId }) => sessionId === session.id)?.answers;
+    return answers ? [{ session, answers }] : [];
+  });
+}
+
+async function storeSessions(run: SyncRun, profileId: string, sessions: Session[]): Promise<void> {
+  const storedIds = getExplorer(run, profileId).recentSessions.map(({ id }) => id);
+  const newSessions = sessions.filter(({ id }) => !storedIds.includes(id));
+  if (newSessions.length === 0) return;
+  const logs = await readSessionLogs(run, profileId, newSessions);
+  // getExplorer throws if the explorer was removed during the request, so no history outlives it.
+  await appendHistory(run.storage, getExplorer(run, profileId).profile.id, { sessions: logs, days: [] });
+  applySyncUpdate(run, profileId, (explorer) => applyCloudSessions(explorer, newSessions));
+}
+
+const DAYS: HistoryPart<DailyPlay> = {
+  cursorName: 'dailyPlay',
+  collection: SUBCOLLECTIONS.dailyPlay,
+  storePage: storeDays,
+};
+const SESSIONS: HistoryPart<Session> = {
+  cursorName: 'sessions',
+  collection: SUBCOLLECTIONS.sessions,
+  storePage: storeSessions,
+};
+
+/** A part is complete when its cursor equals the state's. The cursor advances by page, so a restart resumes. */
+async function downloadPart<T>(run: SyncRun, profileId: string, part: HistoryPart<T>): Promise<void> {
+  const { cursorName, collection, storePage } = part;
+  const { state: targetTime, [cursorName]: cursor } = getExplorer(run, profileId).sync.cursors;
+  if (cursor === targetTime) return;
+  await readChangePages(run, { profileId, collection, cursor }, async (records, resumeTime) => {
+    await storePage(run, profileId, records);
+    const nextCursor = resumeTime === null ? targetTime : Math.min(resumeTime, targetTime - 1);
+    applySyncUpdate(run, profileId, (explorer) => setCursor(explorer, cursorName, nextCursor));
+  });
+}
+
+export async function downloadHistory(run: SyncRun, profileIds: string[]): Promise<void> {
+  // Days come first for everyone, because they hold today's coin cap and break nudges.
+  for (const profileId of profileIds) await attemptStep(run, () => downloadPart(run, profileId, DAYS));
+  for (const profileId of profileIds) await attemptStep(run, () => downloadPart(run, profileId, SESSIONS));
+}
