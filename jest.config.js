@@ -46,6 +46,7 @@ module.exports = {
     { ...sharedConfig, displayName: 'node', testMatch: ['<rootDir>/test/{unit,games}/**/*.test.ts'] },
     createPhoneProject('ios'),
     createPhoneProject('android'),
+    { ...sharedConfig, displayName: 'emulator', testMatch: ['<rootDir>/test/emulator/**/*.test.ts'] },
     { ...sharedConfig, displayName: 'release', testMatch: ['<rootDir>/test/release/**/*.test.ts'] },
   ],
 };

@@ -12,6 +12,7 @@ export default defineConfig({
   reporter: 'line',
   projects: [
     { name: 'browser', testDir: 'test/browser' },
+    { name: 'emulator', testDir: 'test/emulator', testMatch: '*.spec.ts' },
     { name: 'shots', testDir: 'test/shots', timeout: 600_000 },
   ],
   use: {
