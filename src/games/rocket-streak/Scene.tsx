@@ -1,0 +1,47 @@
+import { useState, type ReactNode } from 'react';
+import { backdrop } from '../../assets/art/rocket-streak';
+import { MESSAGE_CLEARANCE } from '../kit/geometry';
+import { useSceneLayout } from '../kit/Stage';
+import type { GameView, SceneProps } from '../types';
+import { AsteroidRun } from './AsteroidRun';
+import { FlightLog } from './FlightLog';
+import { GateRun } from './GateRun';
+import type { TimesTablesData, TimesTablesMove } from './model';
+import { StarChart } from './StarChart';
+import { Starfield } from './Starfield';
+import { useArrival } from './useApproach';
+
+/** From this level on, every fact is recalled and keyed in rather than recognized on a gate. */
+const FIRST_KEYED_LEVEL = 4;
+
+function Scene(props: SceneProps<TimesTablesData, TimesTablesMove>): ReactNode {
+  const { item, itemIndex, move, phase, focus, solvedCount, onCommit } = props;
+  const { sceneHeight } = useSceneLayout();
+  const [lastMissIndex, setLastMissIndex] = useState(-1);
+  const isFirstTry = lastMissIndex !== itemIndex;
+  if (isFirstTry && (phase === 'wrong' || phase === 'timed-out')) setLastMissIndex(itemIndex);
+  const lastAnsweredIndex = phase === 'right' ? itemIndex : itemIndex - 1;
+  // A lesson advances `itemIndex` without answers, so `solvedCount` bounds the streak.
+  const streakCount = isFirstTry ? Math.min(solvedCount, lastAnsweredIndex - lastMissIndex) : 0;
+
+  // The timer stays at its last value during a second try, which therefore never commits by itself.
+  useArrival(phase === 'asking' && isFirstTry && move.digits !== '', () => onCommit(move));
+
+  const Run = item.level >= FIRST_KEYED_LEVEL ? AsteroidRun : GateRun;
+  return (
+    <>
+      <Starfield streakCount={streakCount} />
+      <FlightLog solvedCount={solvedCount} streakCount={streakCount} />
+      <Run {...props} streakCount={streakCount} />
+      {focus !== undefined && (
+        <StarChart
+          frame={{ x: 16, y: MESSAGE_CLEARANCE, width: 328, height: sceneHeight - 312 }}
+          litRowCount={Number(focus)}
+          {...item.data.chart}
+        />
+      )}
+    </>
+  );
+}
+
+export const view: GameView<TimesTablesData, TimesTablesMove> = { Scene, backdrop };
