@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { evenDock, oddDock } from '../../assets/art/duck-ferry';
+import { Picture } from '../../components/Picture';
+import { palette } from '../../styles/theme';
+import { SceneButton } from '../kit/SceneButton';
+import { useSceneState } from '../kit/SceneContext';
+import { SceneText } from '../kit/SceneText';
+import { TapTarget } from '../kit/TapTarget';
+import { getDockFrame, type HarborLayout } from './layout';
+import { PARITIES } from './model';
+import type { Sorting } from './useSorting';
+
+const DOCKS = { odd: { name: 'Odd', source: oddDock }, even: { name: 'Even', source: evenDock } };
+
+export function Docks({ harbor, sorting }: { harbor: HarborLayout; sorting: Sorting }): ReactNode {
+  const { phase } = useSceneState();
+  return (
+    <>
+      {PARITIES.map((parity) => (
+        <TapTarget
+          key={parity}
+          label={`${DOCKS[parity].name} dock`}
+          soundEffect={null}
+          frame={getDockFrame(harbor, parity)}
+          onPress={() => sorting.sendToDock(parity)}
+        >
+          <Picture source={DOCKS[parity].source} style={StyleSheet.absoluteFill} />
+          <SceneText font="heading" size={28} color={palette.white} style={styles.name}>
+            {DOCKS[parity].name}
+          </SceneText>
+        </TapTarget>
+      ))}
+      {phase === 'asking' && sorting.shownIndex > 0 && (
+        <SceneButton
+          label="Call the last one back"
+          icon="arrow-undo"
+          variant="neutral"
+          isLabelHidden
+          soundEffect="undo"
+          frame={{ x: 156, y: harbor.controlsTop + 2, width: 48, height: 48 }}
+          onPress={sorting.undoLastDock}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ name: { marginLeft: 42 } });
