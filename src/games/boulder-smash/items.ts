@@ -1,0 +1,123 @@
+import { formatBlockCount, splitIntoBlocks } from '../kit/baseTen';
+import type { ItemContent, Step } from '../types';
+import {
+  applyToWagon,
+  formatExpression,
+  formatSentence,
+  getAnswer,
+  getNeededPiece,
+  getOperator,
+  INITIAL_MOVE,
+  listCrystals,
+  splitBoulder,
+  type BoulderData,
+  type BoulderFocus,
+  type BoulderMove,
+} from './model';
+
+type Content = ItemContent<BoulderData, BoulderMove>;
+
+interface ItemTexts {
+  instruction: string;
+  hint: string;
+  /** One text per worked step. */
+  plan: string;
+  aim: string;
+  smash: string;
+  conclusion: string;
+}
+
+function createStep(text: string, move: BoulderMove, focus?: BoulderFocus): Step<BoulderMove> {
+  return { text, move, focus };
+}
+
+function createItem(data: BoulderData, texts: ItemTexts): Content {
+  const question = formatSentence(data, '?');
+  const answer = String(getAnswer(data));
+  const cutIndex = listCrystals(data.boulder).findIndex(
+    (_, index) => splitBoulder(data, index).loaded === getNeededPiece(data),
+  );
+  return {
+    text: `${texts.instruction}\n${question}`,
+    summary: question,
+    hint: texts.hint,
+    steps: [
+      createStep(texts.plan, INITIAL_MOVE, 'first-wagon'),
+      createStep(texts.aim, { ...INITIAL_MOVE, cutIndex }),
+      createStep(texts.smash, { cutIndex, isSplit: true, digits: '' }, 'second-wagon'),
+      createStep(texts.conclusion, { cutIndex, isSplit: true, digits: answer }),
+    ],
+    answer,
+    mathKey: `${data.task} ${data.wagon} ${data.boulder}`,
+    data,
+  };
+}
+
+/** Returns "4 tens and 7 ones", leaving out an empty place. */
+function describeCrystals(value: number): string {
+  const blocks = splitIntoBlocks(value);
+  return (['tens', 'ones'] as const)
+    .filter((place) => blocks[place] > 0)
+    .map((place) => formatBlockCount(blocks[place], place))
+    .join(' and ');
+}
+
+export function createPartnersItem(boulder: number, piece: number): Content {
+  const remainder = boulder - piece;
+  return createItem(
+    { task: 'partners', boulder, wagon: piece, unknown: 'remainder' },
+    {
+      instruction: `Break ${piece} off of ${boulder}.`,
+      hint: `Count to ${piece} along the crystals and smash there. Then count the other piece.`,
+      plan: `The boulder holds ${boulder} crystals. The wagon needs ${piece}.`,
+      aim: `Count to ${piece}. Put the chisel right after that crystal.`,
+      smash: `Smash! The other piece has ${remainder}.`,
+      conclusion: `${piece} and ${remainder} are partners that make ${boulder}.`,
+    },
+  );
+}
+
+export function createTensAndOnesItem(boulder: number, piece: number): Content {
+  const remainder = boulder - piece;
+  return createItem(
+    { task: 'partners', boulder, wagon: piece, unknown: 'remainder' },
+    {
+      instruction: `Break ${piece} off of ${boulder}.`,
+      hint: 'Each tall crystal is a ten. Each small one is a one. What is the other piece worth?',
+      plan: `${boulder} is ${describeCrystals(boulder)}. The wagon needs ${piece}.`,
+      aim: `Count off ${describeCrystals(piece)}. Put the chisel there.`,
+      smash: `Smash! The other piece has ${describeCrystals(remainder)}. That is ${remainder}.`,
+      conclusion: `The two pieces still make the whole. ${boulder} = ${piece} + ${remainder}.`,
+    },
+  );
+}
+
+/** Adds or subtracts the boulder in two pieces, of which the first reaches a multiple of ten. */
+export function createAcrossTenItem(data: BoulderData): Content {
+  const { wagon, boulder } = data;
+  const operator = getOperator(data);
+  const piece = getNeededPiece(data);
+  const remainder = boulder - piece;
+  const ten = applyToWagon(data, piece);
+  const equation = `${formatExpression(data)} = ${ten} ${operator} ${remainder} = ${applyToWagon(data, boulder)}`;
+  const sharedTexts = {
+    aim: `So break ${boulder} into ${piece} and ${remainder}.`,
+    smash: `Smash! ${wagon} ${operator} ${piece} = ${ten}. We still have ${remainder} to ${data.task === 'add' ? 'add' : 'take away'}.`,
+  };
+  if (data.task === 'add') {
+    return createItem(data, {
+      ...sharedTexts,
+      instruction: `Break ${boulder} to fill a ten.`,
+      hint: `How many does ${wagon} need to reach the next ten? Break off that many. Then add the rest.`,
+      plan: `Tens are easy to add to. ${wagon} needs ${piece} more to make ${ten}.`,
+      conclusion: `The two pieces still add all ${boulder}, so ${equation}.`,
+    });
+  }
+  return createItem(data, {
+    ...sharedTexts,
+    instruction: `Break ${boulder} to go down to a ten.`,
+    hint: `How many ones can you take from ${wagon} to land on a ten? Break off that many. Then take away the rest.`,
+    plan: `Tens are easy to take from. Taking ${piece} from ${wagon} lands on ${ten}.`,
+    conclusion: `The two pieces still take away all ${boulder}, so ${equation}.`,
+  });
+}

@@ -1,0 +1,76 @@
+import { createRange, sumValues } from '../../engine/arrays';
+import { splitIntoBlocks } from '../kit/baseTen';
+
+export interface BoulderData {
+  /** `partners`: break off a piece equal to `wagon`. `add` and `subtract`: break off a piece that takes `wagon` to a ten. */
+  task: 'partners' | 'add' | 'subtract';
+  boulder: number;
+  /** The number on the first wagon. */
+  wagon: number;
+  /** What the child keys in: the piece that is left over, or the result of the calculation. */
+  unknown: 'remainder' | 'result';
+}
+
+export interface BoulderMove {
+  /** The number of crystals to the left of the chisel. */
+  cutIndex: number;
+  isSplit: boolean;
+  digits: string;
+}
+
+export type BoulderFocus = 'first-wagon' | 'second-wagon';
+
+export const INITIAL_MOVE: BoulderMove = { cutIndex: 0, isSplit: false, digits: '' };
+
+/** The value of each crystal, left to right: tens, then ones. A boulder of 10 is ten ones, so that it can be split. */
+export function listCrystals(boulder: number): number[] {
+  const { tens, ones } = boulder === 10 ? { tens: 0, ones: 10 } : splitIntoBlocks(boulder);
+  return createRange(tens + ones).map((index) => (index < tens ? 10 : 1));
+}
+
+export function getOperator({ task }: BoulderData): '+' | '−' {
+  return task === 'subtract' ? '−' : '+';
+}
+
+export function applyToWagon({ task, wagon }: BoulderData, amount: number): number {
+  return task === 'subtract' ? wagon - amount : wagon + amount;
+}
+
+/** The smallest piece that fits the first wagon. */
+export function getNeededPiece({ task, wagon }: BoulderData): number {
+  if (task === 'partners') return wagon;
+  return task === 'add' ? 10 - (wagon % 10) : wagon % 10;
+}
+
+export function getAnswer(data: BoulderData): number {
+  return data.unknown === 'result' ? applyToWagon(data, data.boulder) : data.boulder - getNeededPiece(data);
+}
+
+export function formatExpression(data: BoulderData): string {
+  return `${data.wagon} ${getOperator(data)} ${data.boulder}`;
+}
+
+/** The item's number sentence, with `unknownText` in place of the unknown. */
+export function formatSentence(data: BoulderData, unknownText: string): string {
+  if (data.task === 'partners') return `${data.boulder} = ${data.wagon} + ${unknownText}`;
+  if (data.unknown === 'result') return `${formatExpression(data)} = ${unknownText}`;
+  return `${formatExpression(data)} = ${applyToWagon(data, getNeededPiece(data))} ${getOperator(data)} ${unknownText}`;
+}
+
+export interface Split {
+  /** The piece that rolls to the first wagon: the smaller one that fits, or else the left one. */
+  loadedSide: 'left' | 'right';
+  loaded: number;
+  remainder: number;
+  doesFit: boolean;
+}
+
+export function splitBoulder(data: BoulderData, cutIndex: number): Split {
+  const fitsWagon = (piece: number): boolean =>
+    data.task === 'partners' ? piece === data.wagon : applyToWagon(data, piece) % 10 === 0;
+  const left = sumValues(listCrystals(data.boulder).slice(0, cutIndex));
+  const right = data.boulder - left;
+  return fitsWagon(right) && (right < left || !fitsWagon(left))
+    ? { loadedSide: 'right', loaded: right, remainder: left, doesFit: true }
+    : { loadedSide: 'left', loaded: left, remainder: right, doesFit: fitsWagon(left) };
+}
