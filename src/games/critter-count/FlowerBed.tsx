@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { seedling } from '../../assets/art/common';
+import { butterfly, fence, rose, sunflower, tulip } from '../../assets/art/critter-count';
+import { AnimatedView } from '../../components/AnimatedView';
+import { Picture } from '../../components/Picture';
+import { createRange, getElement } from '../../engine/arrays';
+import { ROUND_ITEM_COUNT } from '../../engine/sessions';
+import { getFrameStyle } from '../kit/geometry';
+import { Tween } from '../kit/Tween';
+
+const FLOWERS = [sunflower, tulip, rose];
+const FENCE_FRAME = { x: -90, y: 18, width: 540, height: 60 };
+const SOIL_Y = 72;
+
+function getFlowerX(index: number): number {
+  return 22 + index * 35;
+}
+
+/** The round's trace: a seedling blooms for each solved item, and the butterfly moves on to the next. */
+export function FlowerBed({ solvedCount }: { solvedCount: number }): ReactNode {
+  return (
+    <>
+      <Picture source={fence} style={getFrameStyle(FENCE_FRAME)} />
+      {createRange(ROUND_ITEM_COUNT).map((index) => {
+        const hasBloomed = index < solvedCount;
+        const size = hasBloomed ? 50 : 22;
+        return (
+          <AnimatedView
+            key={index}
+            animation={hasBloomed ? 'popIn' : null}
+            style={getFrameStyle({
+              x: getFlowerX(index) - size / 2,
+              y: SOIL_Y - size,
+              width: size,
+              height: size,
+            })}
+          >
+            <Picture
+              source={hasBloomed ? getElement(FLOWERS, index % FLOWERS.length) : seedling}
+              size={size}
+            />
+          </AnimatedView>
+        );
+      })}
+      <Tween
+        frame={{
+          x: getFlowerX(Math.min(solvedCount, ROUND_ITEM_COUNT - 1)) - 16,
+          y: 12,
+          width: 32,
+          height: 32,
+        }}
+        durationMs={900}
+      >
+        <AnimatedView animation="bob">
+          <Picture source={butterfly} size={32} />
+        </AnimatedView>
+      </Tween>
+    </>
+  );
+}

@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { AnimatedView } from '../../components/AnimatedView';
+import { Picture } from '../../components/Picture';
+import { formatCount } from '../../engine/words';
+import { palette, radii } from '../../styles/theme';
+import { Box } from '../kit/Box';
+import { SceneText } from '../kit/SceneText';
+import { TapTarget } from '../kit/TapTarget';
+import { FOOTER_HEIGHT, getColumnFrame, type GraphLayout } from './layout';
+import type { Column, Species } from './model';
+import { formatInches } from './phrases';
+import { SPECIES_ART } from './species';
+
+interface StackColumnProps {
+  column: Column;
+  columnIndex: number;
+  /** From the baseline up. */
+  entries: Species[];
+  layout: GraphLayout;
+  /** True while the child holds a critter. */
+  isOpen: boolean;
+  /** Omit for a column that is given. */
+  onPress?(): void;
+}
+
+/** A column of a picture graph, or of a line plot, where each worm is an X. */
+export function StackColumn({
+  column: { species, inches },
+  columnIndex,
+  entries,
+  layout,
+  isOpen,
+  onPress,
+}: StackColumnProps): ReactNode {
+  const frame = getColumnFrame(layout, columnIndex);
+  const cellSize = { width: frame.width - 10, height: layout.rowHeight };
+  const symbolSize = Math.min(cellSize.width, cellSize.height) - 2;
+  const label =
+    inches === undefined
+      ? `Column for ${species}s: ${formatCount(entries.length, 'picture')}`
+      : `Column for ${formatInches(inches)}: ${formatCount(entries.length, 'mark')}`;
+  return (
+    <>
+      <Box frame={frame} label={onPress ? undefined : label} style={styles.stack}>
+        {entries.map((entry, row) => (
+          <AnimatedView key={row} animation={onPress ? 'popIn' : null} style={[styles.cell, cellSize]}>
+            {inches === undefined ? (
+              <Picture source={SPECIES_ART[entry].picture} size={symbolSize} />
+            ) : (
+              <SceneText
+                font="heading"
+                size={symbolSize + 4}
+                color={SPECIES_ART.worm.edgeColor}
+                style={styles.mark}
+              >
+                X
+              </SceneText>
+            )}
+          </AnimatedView>
+        ))}
+        {isOpen && entries.length < layout.rowCount && (
+          <AnimatedView animation="pulse" style={[styles.openCell, cellSize]} />
+        )}
+      </Box>
+      {onPress && (
+        <TapTarget
+          label={label}
+          frame={{ ...frame, height: frame.height + FOOTER_HEIGHT }}
+          soundEffect={null}
+          onPress={onPress}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { flexDirection: 'column-reverse', justifyContent: 'flex-start' },
+  cell: { alignItems: 'center', justifyContent: 'center' },
+  // The line box is taller than a row, and would be clipped to it in the normal flow.
+  mark: { position: 'absolute' },
+  openCell: {
+    borderRadius: radii.small,
+    borderWidth: 2,
+    borderStyle: 'dashed',
+    borderColor: palette.accentEdge,
+    backgroundColor: '#FFE9B8',
+  },
+});
