@@ -10,9 +10,9 @@ import { useSceneState } from '../kit/SceneContext';
 import { SceneText } from '../kit/SceneText';
 import { Tween } from '../kit/Tween';
 import { BlockStack } from './BlockStack';
+import { PLINTH_HEIGHT, STACK_HEIGHT } from './layout';
 
 const TITLES: Record<Place, string> = { hundreds: 'Hundred', tens: 'Ten', ones: 'One' };
-const PLINTH_HEIGHT = 32;
 
 interface BayProps {
   place: Place;
@@ -26,7 +26,7 @@ interface BayProps {
 export function Bay({ place, count, frame, isCountShown, isFocused }: BayProps): ReactNode {
   const { phase } = useSceneState();
   const { edge, tint } = BLOCK_COLORS[place];
-  const stackSize = { width: frame.width, height: frame.height - PLINTH_HEIGHT };
+  const stackSize = { width: frame.width, height: STACK_HEIGHT };
   const isLaunched = phase === 'right';
   const stackPosition = isLaunched
     ? { x: (SCENE_WIDTH - frame.width) / 2 - frame.x, y: -150 }

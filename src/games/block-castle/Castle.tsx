@@ -27,8 +27,14 @@ const PARTS = [
   { order: 1, source: gate, x: 98, y: 132, width: 64, height: 58 },
 ];
 
-/** The round's trace: a faint plan of a castle that gains one part per solved item. */
-export function Castle({ solvedCount }: { solvedCount: number }): ReactNode {
+interface CastleProps {
+  solvedCount: number;
+  /** Draws the parts that are still to come as a silhouette instead of a faint plan. */
+  silhouetteColor?: string;
+}
+
+/** The round's trace: a castle that gains one part per solved item. */
+export function Castle({ solvedCount, silhouetteColor }: CastleProps): ReactNode {
   const groundY = useSceneLayout().sceneHeight - HILL_HEIGHT;
   const scale = clampValue((groundY - 14) / CASTLE.height, 0.6, 1.3);
   const frame = { x: (SCENE_WIDTH - CASTLE.width) / 2, y: groundY - CASTLE.height, ...CASTLE };
@@ -38,9 +44,13 @@ export function Castle({ solvedCount }: { solvedCount: number }): ReactNode {
         <AnimatedView
           key={order}
           animation={order <= solvedCount ? 'popIn' : null}
-          style={[getFrameStyle(partFrame), order > solvedCount && styles.planned]}
+          style={[getFrameStyle(partFrame), order > solvedCount && !silhouetteColor && styles.planned]}
         >
-          <Picture source={source} style={StyleSheet.absoluteFill} />
+          <Picture
+            source={source}
+            tintColor={order > solvedCount ? silhouetteColor : null}
+            style={StyleSheet.absoluteFill}
+          />
         </AnimatedView>
       ))}
     </Box>

@@ -6,24 +6,34 @@ import { getCenter, type Frame } from '../kit/geometry';
 import { GuideHand } from '../kit/GuideHand';
 import { SceneButton } from '../kit/SceneButton';
 import { useSceneState } from '../kit/SceneContext';
-import { fuseBlocks, smashBlock } from './trades';
+import { fuseBlocks, smashBlock, type Trade } from './trades';
 
 interface TradeButtonsProps {
   place: Place;
   blocks: BlockCounts;
   bayFrame: Frame;
   canSmash: boolean;
+  /** The trade that the guide hand demonstrates, if the child has not met it yet. */
+  guidedTrade: Trade | null;
   onTrade(blocks: BlockCounts): void;
 }
 
 /** The fuse and smash buttons on top of a bay. Each appears only while its trade is possible. */
-export function TradeButtons({ place, blocks, bayFrame, canSmash, onTrade }: TradeButtonsProps): ReactNode {
+export function TradeButtons({
+  place,
+  blocks,
+  bayFrame,
+  canSmash,
+  guidedTrade,
+  onTrade,
+}: TradeButtonsProps): ReactNode {
   const { phase } = useSceneState();
   if (phase !== 'asking') return null;
   const fused = fuseBlocks(blocks, place);
   const smashed = canSmash ? smashBlock(blocks, place) : null;
-  const fuseFrame = { x: bayFrame.x, y: bayFrame.y - 46, width: 54, height: 50 };
-  const smashFrame = { ...fuseFrame, x: bayFrame.x + bayFrame.width - fuseFrame.width };
+  // The magnet sits between this bay and the one that it pulls the blocks into.
+  const fuseFrame = { x: bayFrame.x - 30, y: bayFrame.y - 48, width: 54, height: 52 };
+  const smashFrame = { ...fuseFrame, x: getCenter(bayFrame).x - fuseFrame.width / 2 };
   return (
     <>
       {fused && (
@@ -49,8 +59,10 @@ export function TradeButtons({ place, blocks, bayFrame, canSmash, onTrade }: Tra
           <Picture source={hammer} size={34} />
         </SceneButton>
       )}
-      {fused && <GuideHand controlId="block-castle/fuse" from={getCenter(fuseFrame)} />}
-      {smashed && place === 'tens' && (
+      {fused && guidedTrade === 'fuse' && (
+        <GuideHand controlId="block-castle/fuse" from={getCenter(fuseFrame)} />
+      )}
+      {smashed && guidedTrade === 'smash' && (
         <GuideHand controlId="block-castle/smash" from={getCenter(smashFrame)} />
       )}
     </>

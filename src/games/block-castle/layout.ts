@@ -1,14 +1,21 @@
-import { SCENE_WIDTH, type Frame } from '../kit/geometry';
+import { SCENE_WIDTH, type Frame, type Point } from '../kit/geometry';
 
 export const WIDE_BAY_WIDTH = 171;
 const NARROW_BAY_WIDTH = 112;
-const BAY_HEIGHT = 176;
+export const STACK_HEIGHT = 144;
+export const PLINTH_HEIGHT = 32;
+const BAY_HEIGHT = STACK_HEIGHT + PLINTH_HEIGHT;
 /** Height of the controls under the building site. */
 const CONTROLS_HEIGHT = 152;
 const BAY_GAP = 6;
 
 export function getSiteTop(sceneHeight: number): number {
   return sceneHeight - CONTROLS_HEIGHT - BAY_HEIGHT;
+}
+
+/** Where a right answer is displayed once the blocks have left, clear of the castle. */
+export function getSiteCenter(sceneHeight: number): Point {
+  return { x: SCENE_WIDTH / 2, y: getSiteTop(sceneHeight) + STACK_HEIGHT / 2 };
 }
 
 export function getBayFrame(bayIndex: number, bayCount: number, sceneHeight: number): Frame {

@@ -1,7 +1,9 @@
 import type { BlockCounts, Place } from '../kit/baseTen';
 
+export type Trade = 'fuse' | 'smash';
+
 /** The most blocks that one bay of the building site can show. */
-export const BAY_CAPACITY: BlockCounts = { hundreds: 9, tens: 20, ones: 20 };
+export const BAY_CAPACITY: BlockCounts = { hundreds: 9, tens: 20, ones: 30 };
 
 const LARGER_PLACE: Partial<Record<Place, Place>> = { ones: 'tens', tens: 'hundreds' };
 const SMALLER_PLACE: Partial<Record<Place, Place>> = { hundreds: 'tens', tens: 'ones' };

@@ -30,9 +30,16 @@ function createMove(value: number): PlaceValueMove {
   return { blocks, supply: {}, digits: String(value) };
 }
 
-async function countSiteBlocks(driver: SceneDriver, blockName: string) {
+export async function countSiteBlocks(driver: SceneDriver, blockName: string) {
   const label = (await driver.listLabels()).find((text) => new RegExp(`^Site: \\d+ ${blockName}`).test(text));
   return label ? parseNumbers(label)[0] : 0;
+}
+
+export async function readSiteValue(driver: SceneDriver) {
+  let total = 0;
+  for (const [blockName, value] of Object.entries(BLOCK_VALUES))
+    total += value * (await countSiteBlocks(driver, blockName));
+  return total;
 }
 
 async function setSiteBlocks(driver: SceneDriver, blockName: string, count: number) {
@@ -82,9 +89,6 @@ export const spec: GameSpec<PlaceValueData, PlaceValueMove> = {
     const question = await driver.readQuestion();
     const error = isCorrect ? 0 : 10;
     if (question.includes('Build')) return buildNumber(driver, question, parseTarget(question) + error);
-    let total = 0;
-    for (const [blockName, value] of Object.entries(BLOCK_VALUES))
-      total += value * (await countSiteBlocks(driver, blockName));
-    await enterNumber(driver, total + error);
+    await enterNumber(driver, (await readSiteValue(driver)) + error);
   },
 };

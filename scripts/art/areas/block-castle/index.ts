@@ -7,6 +7,7 @@ import {
   type ArtArea,
 } from '../../svg';
 import { castleDrawings } from './castle';
+import { sunsetDrawings } from './sunset';
 
 const backdrop = createBackdrop(`
   ${defineGradient('sky', '#56C5F5', '#A5E4FB', '#F0FBEF')}${defineGradient('grass', '#8FDC6E', '#4FB558')}${defineGradient('yard', '#EFCF96', '#DDB06C')}
@@ -24,4 +25,7 @@ const backdrop = createBackdrop(`
   ${drawScenery('tulip', 24, 660, 30)}${drawScenery('blossom', 458, 640, 28)}${drawScenery('wood', 28, 850, 44)}${drawScenery('rock', 454, 820, 40)}
 `);
 
-export const area: ArtArea = { drawings: { backdrop, ...castleDrawings }, emoji: { hammer: '1f528' } };
+export const area: ArtArea = {
+  drawings: { backdrop, ...castleDrawings, ...sunsetDrawings },
+  emoji: { hammer: '1f528' },
+};

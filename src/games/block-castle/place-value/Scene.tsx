@@ -3,7 +3,7 @@ import { backdrop } from '../../../assets/art/block-castle';
 import { AnswerSign } from '../../kit/AnswerSign';
 import { getBlockValue, type Place } from '../../kit/baseTen';
 import { Burst } from '../../kit/Burst';
-import { getCenter } from '../../kit/geometry';
+import { createCenteredFrame, getCenter } from '../../kit/geometry';
 import { GuideHand } from '../../kit/GuideHand';
 import { SceneButton } from '../../kit/SceneButton';
 import { SceneKeypad } from '../../kit/SceneKeypad';
@@ -13,13 +13,15 @@ import { Tween } from '../../kit/Tween';
 import type { GameView, SceneProps } from '../../types';
 import { Bay } from '../Bay';
 import { Castle } from '../Castle';
-import { getBayFrame, getSiteTop } from '../layout';
+import { getBayFrame, getSiteCenter, getSiteTop } from '../layout';
 import { getCrateFrame, SupplyCrate } from '../SupplyCrate';
 import { TradeButtons } from '../TradeButtons';
 import { addBlocks, BAY_CAPACITY } from '../trades';
 import type { PlaceValueData, PlaceValueMove } from './model';
 
 type Props = SceneProps<PlaceValueData, PlaceValueMove>;
+
+const SIGN_SIZE = { width: 118, height: 52 };
 
 /** Moves `count` blocks from the supply to the site; a negative `count` moves them back. */
 function transferBlocks(move: PlaceValueMove, place: Place, count: number): PlaceValueMove {
@@ -38,6 +40,8 @@ function BuildControls({
 }: Pick<Props, 'item' | 'move' | 'onChange' | 'onCommit'>): ReactNode {
   const { sceneHeight } = useSceneLayout();
   const { places, supplyLimits } = item.data;
+  const canSmash = supplyLimits.ones === 0;
+  const tensTrade = canSmash ? 'smash' : 'fuse';
   const firstBayFrame = getBayFrame(0, places.length, sceneHeight);
   return (
     <>
@@ -57,7 +61,8 @@ function BuildControls({
               place={place}
               blocks={move.blocks}
               bayFrame={bayFrame}
-              canSmash={supplyLimits.ones === 0}
+              canSmash={canSmash}
+              guidedTrade={place === 'tens' ? tensTrade : null}
               onTrade={(blocks) => onChange({ ...move, blocks })}
             />
           </Fragment>
@@ -84,7 +89,10 @@ function Scene({ item, itemIndex, move, phase, focus, solvedCount, onChange, onC
   const siteTop = getSiteTop(sceneHeight);
   const { task, places } = item.data;
   const isRevealed = phase === 'right' || phase === 'wrong' || phase === 'solution';
-  const signFrame = { x: 110, y: siteTop - 56, width: 140, height: 52 };
+  const signFrame =
+    phase === 'right'
+      ? createCenteredFrame(getSiteCenter(sceneHeight), SIGN_SIZE.width, SIGN_SIZE.height)
+      : { x: 236, y: siteTop - 56, ...SIGN_SIZE };
   // The pet works beside the crates, and climbs the hill when the keypad or a finished part calls for it.
   const petPosition =
     task === 'read' || phase === 'right' ? { x: 14, y: siteTop - 76 } : { x: 14, y: sceneHeight - 78 };
@@ -116,10 +124,12 @@ function Scene({ item, itemIndex, move, phase, focus, solvedCount, onChange, onC
         />
       )}
       {(task === 'read' || isRevealed) && (
-        <AnswerSign
-          frame={signFrame}
-          text={task === 'read' ? move.digits : String(getBlockValue(move.blocks))}
-        />
+        <Tween key={itemIndex} frame={signFrame} scale={phase === 'right' ? 1.4 : 1} easing="overshoot">
+          <AnswerSign
+            frame={{ x: 0, y: 0, ...SIGN_SIZE }}
+            text={task === 'read' ? move.digits : String(getBlockValue(move.blocks))}
+          />
+        </Tween>
       )}
       <Burst center={{ x: 180, y: siteTop - 90 }} size={220} isActive={phase === 'right'} />
     </>
