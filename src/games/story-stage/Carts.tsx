@@ -1,4 +1,5 @@
 import { Fragment, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { cart } from '../../assets/art/story-stage';
 import { Picture } from '../../components/Picture';
 import { getElement } from '../../engine/arrays';
@@ -21,13 +22,15 @@ interface CartsProps {
   move: StoryMove;
   /** Null until the sentence is acted out. */
   outcome: Outcome | null;
+  /** Piles shrink to stay below this y. */
+  minY: number;
 }
 
 /**
  * One cart for each card on the left of the equals sign. When the sentence is acted out,
  * an added load moves onto the first cart, and a subtracted load moves off it.
  */
-export function Carts({ data, move, outcome }: CartsProps): ReactNode {
+export function Carts({ data, move, outcome, minY }: CartsProps): ReactNode {
   const cartY = useSceneLayout().sceneHeight - ELEVATIONS.downstage - CART_HEIGHT;
   const terms = move.terms.slice(0, -1);
   const cartFrames = layOutRow(
@@ -40,6 +43,7 @@ export function Carts({ data, move, outcome }: CartsProps): ReactNode {
     y: cartY - PILE_SIZE.height + 2,
     ...PILE_SIZE,
   });
+  const pileScale = Math.min(1, (cartY - minY) / PILE_SIZE.height);
   const finalAmount = outcome?.finalAmount ?? null;
   const isTransferred = finalAmount !== null;
 
@@ -52,35 +56,39 @@ export function Carts({ data, move, outcome }: CartsProps): ReactNode {
     if (cartIndex === 0) {
       // After a miss the cart shows the calculation, since its result could give the answer away.
       const finalText = outcome?.isSuccess
-        ? String(finalAmount)
+        ? `${finalAmount} now`
         : getElement(formatSentence(data, move).split(' = '), 0);
       return (
         <Fragment key={cartIndex}>
-          <Box frame={getPileFrame(0)}>
+          <Tween frame={getPileFrame(0)} scale={pileScale} style={styles.pile}>
             <Pile
               data={data}
               amount={finalAmount ?? amount}
               delayMs={isTransferred && move.operators.includes('+') ? TRANSFER_MS / 2 : 0}
             />
-          </Box>
+          </Tween>
           <Cart frame={frame} text={isTransferred ? finalText : text} />
         </Fragment>
       );
     }
 
     const operator = move.operators[cartIndex - 1];
+    const waitingText = operator ? `${operator} ${text}` : text;
+    const transferredText = operator === '+' ? 'empty' : `${text} gone`;
     const isOnFirstCart = isTransferred ? operator === '+' : operator === '−' && amount !== null;
     return (
       <Fragment key={cartIndex}>
         <Tween
           frame={getPileFrame(isOnFirstCart ? 0 : cartIndex)}
           opacity={isOnFirstCart ? 0 : 1}
+          scale={pileScale}
+          style={styles.pile}
           durationMs={isTransferred ? TRANSFER_MS : 0}
           delayMs={isTransferred ? (cartIndex - 1) * TRANSFER_MS : 0}
         >
           <Pile data={data} amount={amount} />
         </Tween>
-        <Cart frame={frame} text={operator ? `${operator} ${text}` : text} />
+        <Cart frame={frame} text={isTransferred ? transferredText : waitingText} />
       </Fragment>
     );
   });
@@ -91,8 +99,10 @@ function Cart({ frame, text }: { frame: Frame; text: string }): ReactNode {
     <>
       <Picture source={cart} style={getFrameStyle(frame)} />
       <Box frame={{ ...frame, height: 24 }} label={`Cart: ${text}`}>
-        <SceneText size={text.length > 7 ? 14 : 18}>{text}</SceneText>
+        <SceneText size={text.length > 5 ? 15 : 18}>{text}</SceneText>
       </Box>
     </>
   );
 }
+
+const styles = StyleSheet.create({ pile: { transformOrigin: 'bottom' } });

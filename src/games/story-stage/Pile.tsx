@@ -8,10 +8,12 @@ import { listPileCells } from './layout';
 import type { StoryData } from './model';
 import type { PropId } from './vocabulary';
 
-export const PILE_SIZE = { width: 108, height: 96 };
+export const PILE_SIZE = { width: 108, height: 88 };
 const PROP_IMAGES: Record<PropId, number> = art;
 const CELL_PITCH = PILE_SIZE.width / 5;
 const PROP_SIZE = 19;
+/** A story with a larger amount packs the tens of every pile in crates, so that piles stay comparable. */
+const MAX_LOOSE_COUNT = 20;
 const STRIP = { maxWidth: 140, height: 30 };
 
 interface PileProps {
@@ -25,21 +27,22 @@ interface PileProps {
 /** An amount of the story's props, or a strip of that length, standing on the bottom of its parent. */
 export function Pile({ data: { propId, quantities }, amount, delayMs }: PileProps): ReactNode {
   if (amount === null) return <Picture source={art.mysteryBox} size={60} style={styles.standing} />;
+  const largestAmount = Math.max(...quantities.map(({ value }) => value));
   if (propId === null) {
-    const longest = Math.max(...quantities.map(({ value }) => value));
     return (
       <View
         style={[
           styles.standing,
           styles.strip,
-          { width: Math.min(STRIP.maxWidth, (amount / longest) * PILE_SIZE.width) },
+          { width: Math.min(STRIP.maxWidth, (amount / largestAmount) * PILE_SIZE.width) },
         ]}
       >
         <Picture source={art.strip} style={styles.stripPattern} />
       </View>
     );
   }
-  return listPileCells(amount).map(({ value, column, row }) => (
+  const hasCrates = Math.max(amount, largestAmount) > MAX_LOOSE_COUNT;
+  return listPileCells(amount, hasCrates).map(({ value, column, row }) => (
     <AnimatedView
       key={`${value}/${row}/${column}`}
       animation="popIn"

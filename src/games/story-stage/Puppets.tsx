@@ -17,7 +17,7 @@ import type { Outcome } from './outcome';
 import type { Character, PuppetId } from './vocabulary';
 
 const PUPPET_IMAGES: Record<PuppetId, number> = art;
-/** The puppets step together to add, and apart to take away. */
+/** The friend steps in to add a load, and back to take one away. */
 const STEP_DISTANCES: Record<Operator, number> = { '+': 26, '−': -4 };
 /** Strings end behind the balcony, however far the puppet bobs. */
 const STRING_TOP = BALCONY_HEIGHT - 18;
@@ -64,7 +64,7 @@ export function Puppets({ data, move, outcome }: PuppetsProps): ReactNode {
   const animation = outcome ? reaction : 'bob';
   return (
     <>
-      <Puppet character={data.hero} side="left" stepDistance={stepDistance} animation={animation} />
+      <Puppet character={data.hero} side="left" stepDistance={0} animation={animation} />
       <Puppet character={data.friend} side="right" stepDistance={stepDistance} animation={animation} />
     </>
   );

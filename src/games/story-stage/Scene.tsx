@@ -20,13 +20,15 @@ import { getActiveUnknown, listPlacedUnknowns } from './sentence';
 import { SentenceRail } from './SentenceRail';
 import { Balcony, Scenery } from './Theater';
 
-/** The pet directs from centre stage, and watches from the balcony while the bar model needs that space. */
-function Director({ isBarModelShown }: { isBarModelShown: boolean }): ReactNode {
+const BAR_MODEL_BOTTOM = BAR_MODEL_FRAME.y + BAR_MODEL_FRAME.height;
+
+/** The pet directs from centre stage, and hops to the balcony when a low stage fills up. */
+function Director({ isStageInUse }: { isStageInUse: boolean }): ReactNode {
   const { sceneHeight } = useSceneLayout();
   const width = Math.round(getPuppetFrame('left', sceneHeight).width * 0.7);
   const height = width * PET_ASPECT_RATIO;
   const stageY = sceneHeight - ELEVATIONS.upstage - height;
-  const isInBalcony = isBarModelShown && stageY < BAR_MODEL_FRAME.y + BAR_MODEL_FRAME.height;
+  const isInBalcony = isStageInUse && stageY < BAR_MODEL_BOTTOM;
   return (
     <Tween
       frame={{ x: (SCENE_WIDTH - width) / 2, y: isInBalcony ? 2 : stageY, width, height }}
@@ -69,9 +71,9 @@ function Scene({
       <Scenery settingId={data.settingId} />
       <Puppets data={data} move={move} outcome={outcome} />
       <Balcony solvedCount={solvedCount} />
-      <Director isBarModelShown={isBarModelShown} />
+      <Director isStageInUse={isBarModelShown || move.terms.some((term) => term !== null)} />
       <Fragment key={itemIndex}>
-        <Carts data={data} move={move} outcome={outcome} />
+        <Carts minY={isBarModelShown ? BAR_MODEL_BOTTOM : 0} data={data} move={move} outcome={outcome} />
         <SentenceRail data={data} move={move} isFocused={focus === 'sentence'} onChange={onChange} />
       </Fragment>
       {isBarModelShown && <BarModel equation={data} isFocused={focus === 'bar-model'} />}

@@ -10,7 +10,6 @@ export const ELEVATIONS = { trunk: 137, sentence: 201, downstage: 209, upstage: 
 const PUPPET_SIZE = { width: 76, height: 100 };
 const PILE_COLUMN_COUNT = 5;
 const MAX_PILE_ROW_COUNT = 5;
-const MAX_LOOSE_COUNT = 20;
 
 /** Puppets grow with the height of the stage. */
 export function getPuppetFrame(side: 'left' | 'right', sceneHeight: number): Frame {
@@ -60,9 +59,9 @@ interface PileCell {
   row: number;
 }
 
-/** Lays a pile out in rows of five. Above 20, tens are packed in crates. A pile far above 100 is cut off. */
-export function listPileCells(count: number): PileCell[] {
-  const crateCount = count > MAX_LOOSE_COUNT ? Math.floor(count / 10) : 0;
+/** Lays a pile out in rows of five. With `hasCrates`, each ten takes one cell. A pile far above 100 is cut off. */
+export function listPileCells(count: number, hasCrates: boolean): PileCell[] {
+  const crateCount = hasCrates ? Math.floor(count / 10) : 0;
   const createCells = (cellCount: number, value: number, firstRow: number): PileCell[] =>
     createRange(cellCount).map((index) => ({
       value,

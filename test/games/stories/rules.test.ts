@@ -78,9 +78,9 @@ describe('the stage', () => {
 
   test('draws every amount to 100 as a pile of that value', () => {
     const amounts = createRange(101);
-    expect(amounts.map((amount) => sumValues(listPileCells(amount).map(({ value }) => value)))).toEqual(
-      amounts,
-    );
+    expect(
+      amounts.map((amount) => sumValues(listPileCells(amount, amount > 20).map(({ value }) => value))),
+    ).toEqual(amounts);
   });
 
   test('draws bar models whose two rows have equal totals', () => {

@@ -40,6 +40,7 @@ function Cargo({ place, count }: { place: Place; count: number }): ReactNode {
         position: 'absolute',
         left: firstLeft + (index % columnCount) * pitch,
         bottom: BODY_FRAME.height + Math.floor(index / columnCount) * 16,
+        boxShadow: place === 'hundreds' ? `0 0 0 1.5px ${palette.white}` : undefined,
         // A rod this short would be too thin to see.
         transform: [{ scaleX: place === 'tens' ? 1.8 : 1 }],
       }}
