@@ -4,6 +4,10 @@ import { defineGame, type GameLoader } from './gameLoader';
 // prettier-ignore
 export const GAME_TABLE = {
   'place-value': defineGame(() => import('./block-castle/place-value/rules'), () => import('./block-castle/place-value/Scene')),
+  'number-line': defineGame(() => import('./sky-drop/rules'), () => import('./sky-drop/Scene')),
+  compare: defineGame(() => import('./seesaw-circus/compare/rules'), () => import('./seesaw-circus/compare/Scene')),
+  rounding: defineGame(() => import('./snowball-hills/rules'), () => import('./snowball-hills/Scene')),
   'regrouping': defineGame(() => import('./block-castle/regrouping/rules'), () => import('./block-castle/regrouping/Scene')),
   'stories': defineGame(() => import('./story-stage/rules'), () => import('./story-stage/Scene')),
+  weight: defineGame(() => import('./seesaw-circus/weight/rules'), () => import('./seesaw-circus/weight/Scene')),
 } as Record<SkillId, GameLoader>;
