@@ -45,7 +45,7 @@ export function ExplorerTabs({ explorers, selectedId, onSelect }: ExplorerTabsPr
 const styles = StyleSheet.create({
   tabs: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
   tab: {
-    maxWidth: '48%',
+    maxWidth: '44%',
     minHeight: touchSizes.minimum,
     flexDirection: 'row',
     alignItems: 'center',

@@ -19,9 +19,8 @@ export function SkillProgressSection({ nickname, progress, today }: SkillProgres
   const theme = useTheme();
   const { skillId, level, mastered, attempts, recentResults } = progress;
   const rules = useSkillRules(skillId);
-  const objective =
-    level === MAX_LEVEL ? 'Every kind of question, mixed.' : rules?.levels[level - 1]?.objective;
-  const recentAccuracy = `; ${recentResults.filter(Boolean).length} of the last ${recentResults.length}`;
+  const objective = level === MAX_LEVEL ? 'All levels, mixed.' : rules?.levels[level - 1]?.objective;
+  const recentAccuracy = `\n${recentResults.filter(Boolean).length} of the last ${recentResults.length}`;
   return (
     <Section
       title={`How ${nickname} is doing`}

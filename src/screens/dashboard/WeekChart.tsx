@@ -49,29 +49,31 @@ function DayBars({ title, color, maxValue, bars }: DayBarsProps): ReactNode {
       <AppText variant="label" color={theme.mutedText}>
         {title}
       </AppText>
-      <BarChart
-        data={data}
-        width={width}
-        height={CHART_HEIGHT}
-        maxValue={maxValue}
-        noOfSections={1}
-        frontColor={color}
-        barWidth={barWidth}
-        barBorderTopLeftRadius={radii.small}
-        barBorderTopRightRadius={radii.small}
-        spacing={barGap}
-        initialSpacing={barGap / 2}
-        endSpacing={0}
-        xAxisColor={theme.border}
-        xAxisLabelsHeight={0}
-        yAxisExtraHeight={VALUE_LABEL_HEIGHT}
-        yAxisLabelWidth={0}
-        yAxisThickness={0}
-        hideYAxisText
-        hideRules
-        disablePress
-        disableScroll
-      />
+      <View style={{ paddingHorizontal: barGap / 2 }}>
+        <BarChart
+          data={data}
+          width={width - barGap}
+          height={CHART_HEIGHT}
+          maxValue={maxValue}
+          noOfSections={1}
+          frontColor={color}
+          barWidth={barWidth}
+          barBorderTopLeftRadius={radii.small}
+          barBorderTopRightRadius={radii.small}
+          spacing={barGap}
+          initialSpacing={0}
+          endSpacing={0}
+          xAxisColor={theme.border}
+          xAxisLabelsHeight={0}
+          yAxisExtraHeight={VALUE_LABEL_HEIGHT}
+          yAxisLabelWidth={0}
+          yAxisThickness={0}
+          hideYAxisText
+          hideRules
+          disablePress
+          disableScroll
+        />
+      </View>
       <View style={styles.dayLabels}>
         {bars.map(({ date }, index) => (
           <AppText key={date} variant="caption" allowFontScaling={false} isCentered style={styles.dayLabel}>

@@ -57,7 +57,7 @@ export function GateScreen({ onPass, onBack }: GateScreenProps): ReactNode {
       onPass();
     } else {
       const remainingCount = MAX_FAILED_COUNT - gateLock.failedCount - 1;
-      const message = `Not quite. Here is a new one. ${formatCount(remainingCount, 'try', 'tries')} left.`;
+      const message = `Not quite. New question, ${formatCount(remainingCount, 'try', 'tries')} left.`;
       gateLock.recordFailure();
       setQuestion(pickGateQuestion(createRandom(createSeed()), question));
       setInput('');

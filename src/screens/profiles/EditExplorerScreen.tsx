@@ -67,7 +67,7 @@ export function EditExplorerScreen({ navigation, route }: GrownUpsScreenProps<'E
           icon="trash"
           color={theme.wrongText}
           title="Delete explorer"
-          subtitle="Removes all progress and rewards"
+          subtitle="Erases progress and rewards"
           onPress={() => setIsDeleteDialogOpen(true)}
         />
       </Card>

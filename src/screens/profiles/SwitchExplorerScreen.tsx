@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Page } from '../../components/Page';
@@ -11,7 +11,7 @@ import { getPetAppearance } from '../../engine/explorer';
 import { explorerSelected } from '../../store/familySlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectActiveExplorer, selectExplorers } from '../../store/selectors';
-import { palette, radii, spacing, useTheme } from '../../styles/theme';
+import { MAX_CONTENT_WIDTH, palette, radii, spacing, useTheme } from '../../styles/theme';
 import type { RootScreenProps } from '../routes';
 
 export default function SwitchExplorerScreen({ navigation }: RootScreenProps<'SwitchExplorer'>): ReactNode {
@@ -19,6 +19,7 @@ export default function SwitchExplorerScreen({ navigation }: RootScreenProps<'Sw
   const dispatch = useAppDispatch();
   const explorers = useAppSelector(selectExplorers);
   const activeExplorer = useAppSelector(selectActiveExplorer);
+  const petWidth = 0.3 * Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
   useNarration('Who is playing? Tap your pet.');
 
   const selectExplorer = (profileId: string): void => {
@@ -43,8 +44,13 @@ export default function SwitchExplorerScreen({ navigation }: RootScreenProps<'Sw
               style={[styles.card, colors]}
               onPress={() => selectExplorer(id)}
             >
-              <View style={[styles.halo, { backgroundColor: isActive ? palette.gold : theme.primaryTint }]} />
-              <Pet appearance={getPetAppearance(explorer)} width={112} isStill={!isActive} />
+              <View
+                style={[
+                  styles.halo,
+                  { width: 1.1 * petWidth, backgroundColor: isActive ? palette.gold : theme.primaryTint },
+                ]}
+              />
+              <Pet appearance={getPetAppearance(explorer)} width={petWidth} isStill={!isActive} />
               <AppText variant="heading" isCentered style={styles.nickname}>
                 {nickname}
               </AppText>
@@ -73,7 +79,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderBottomWidth: 6,
   },
-  halo: { position: 'absolute', top: 24, width: 122, height: 122, borderRadius: radii.pill },
+  halo: { position: 'absolute', top: 24, aspectRatio: 1, borderRadius: radii.pill },
   nickname: { alignSelf: 'stretch' },
   checkmark: { position: 'absolute', top: 4, right: 4 },
 });

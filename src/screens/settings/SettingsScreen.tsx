@@ -36,7 +36,7 @@ export function SettingsScreen({ navigation }: GrownUpsScreenProps<'Settings'>):
           icon="chatbubble-ellipses"
           color={theme.primaryText}
           title="Voice"
-          subtitle={isVoiceMissing ? 'No voice found on this device' : 'Reads every question aloud'}
+          subtitle={isVoiceMissing ? 'This device has no voice' : 'Reads every question aloud'}
           value={settings.voice}
           onChange={(voice) => dispatch(settingsChanged({ voice }))}
         />
@@ -52,7 +52,7 @@ export function SettingsScreen({ navigation }: GrownUpsScreenProps<'Settings'>):
           icon="musical-notes"
           color={theme.rightText}
           title="Music"
-          subtitle="A quiet tune in the background"
+          subtitle="A quiet background tune"
           value={settings.music}
           onChange={(music) => dispatch(settingsChanged({ music }))}
         />
@@ -70,7 +70,7 @@ export function SettingsScreen({ navigation }: GrownUpsScreenProps<'Settings'>):
           icon="heart"
           color={theme.wrongText}
           title="Credits"
-          subtitle="Pictures, type, sound and videos"
+          subtitle="Art, type, sound and videos"
           onPress={() => navigation.navigate('Credits')}
         />
       </Section>

@@ -10,8 +10,8 @@ import { useTheme } from '../../styles/theme';
 type TimerMode = Settings['timers'];
 
 const OPTIONS: { mode: TimerMode; icon: IconName; title: string; subtitle: string }[] = [
-  { mode: 'standard', icon: 'timer', title: 'Standard', subtitle: 'The usual time for each question' },
-  { mode: 'relaxed', icon: 'hourglass', title: 'Relaxed', subtitle: 'Twice as long for each question' },
+  { mode: 'standard', icon: 'timer', title: 'Standard', subtitle: 'The usual time to answer' },
+  { mode: 'relaxed', icon: 'hourglass', title: 'Relaxed', subtitle: 'Twice as long to answer' },
   { mode: 'off', icon: 'infinite', title: 'Off', subtitle: 'No time limit at all' },
 ];
 
