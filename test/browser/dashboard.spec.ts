@@ -133,27 +133,27 @@ test.describe('pinned skill', () => {
   test.beforeEach(async ({ page }) => {
     await openScenario(page, 'new-explorer');
     await openDashboard(page);
-    await pinSkill(page, /^Facts to 20/);
+    await pinSkill(page, /^Telling Time/);
   });
 
   test('is playable from the banner on a locked island', async ({ page }) => {
     await getButton(page, 'Back').tap();
-    await expect(page.getByLabel('Addition & Subtraction, locked')).toBeAttached();
-    await getButton(page, 'From school: Facts to 20').tap();
+    await expect(page.getByLabel('Measurement & Data, locked')).toBeAttached();
+    await getButton(page, 'From school: Telling Time').tap();
     await getButton(page, 'Play').tap();
-    const player = await createRoundPlayer(page, loadGameSpec('add-facts'));
+    const player = await createRoundPlayer(page, loadGameSpec('time'));
     await player.answerItem(true);
     await expect(page.getByLabel('Question 2 of 10')).toBeVisible();
   });
 
   test('is replaced by pinning another', async ({ page }) => {
-    await pinSkill(page, /^Telling Time/);
+    await pinSkill(page, /^Fair Shares/);
     await getButton(page, 'Back').tap();
-    await expect(getButton(page, /^From school/)).toHaveAccessibleName('From school: Telling Time');
+    await expect(getButton(page, /^From school/)).toHaveAccessibleName('From school: Fair Shares');
   });
 
   test('leaves the banner when unpinned', async ({ page }) => {
-    await getButton(page, /^Facts to 20, Pinned/).tap();
+    await getButton(page, /^Telling Time, Pinned/).tap();
     await getButton(page, 'Unpin').tap();
     await page.reload();
     await expect(getButton(page, /^Play next/)).toBeVisible();

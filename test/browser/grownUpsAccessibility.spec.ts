@@ -6,6 +6,7 @@ const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
 
 for (const colorScheme of ['light', 'dark'] as const) {
   test(`grown-ups' screens are accessible in ${colorScheme} mode`, async ({ page }) => {
+    test.slow();
     await page.emulateMedia({ colorScheme });
     await visitGrownUpsScreens(page, async (screenName) => {
       const { violations } = await new AxeBuilder({ page }).withTags(WCAG_TAGS).analyze();

@@ -22,7 +22,7 @@ async function measureTimeLimit(page: Page, timerOption: string) {
   await openSettings(page);
   await page.getByRole('radio', { name: timerOption }).tap();
   await closeSettings(page);
-  await openSkill(page, 'add-facts');
+  await openSkill(page, 'time');
   await pauseClock(page);
   await getButton(page, 'Play').tap();
   while (!(await getButton(page, 'Hint').isVisible())) await page.clock.fastForward(50);
