@@ -15,13 +15,18 @@ import {
 } from '../engine/sessions';
 import { createSkillProgress } from '../engine/skillProgress';
 import type { Difficulty } from '../games/round/dealer';
+import { explorerSelected } from './familySlice';
 import { updateActiveExplorer } from './familyThunks';
 import type { AppThunk } from './rootReducer';
 import { selectActiveExplorer } from './selectors';
 
 export function beginSession(activity: Activity): AppThunk {
-  return (dispatch, _getState, { createId }) =>
+  return (dispatch, getState, { createId }) => {
+    // Without a selection the oldest explorer is active, and a sync can download an older one mid-round.
+    const activeExplorer = selectActiveExplorer(getState());
+    if (activeExplorer) dispatch(explorerSelected(activeExplorer.profile.id));
     dispatch(updateActiveExplorer((explorer, { now }) => startSession(explorer, createId(), activity, now)));
+  };
 }
 
 export function readSkillDifficulty(skillId: SkillId): AppThunk<Difficulty> {
@@ -38,13 +43,15 @@ export function readSkillDifficulty(skillId: SkillId): AppThunk<Difficulty> {
 export function submitAnswer(report: AnswerReport): AppThunk {
   return (dispatch, _getState, { createId }) =>
     dispatch(
-      updateActiveExplorer((explorer, context) =>
-        recordAnswer(
+      updateActiveExplorer((explorer, context) => {
+        // If another device deletes the player mid-round, the remaining answers must not go to a sibling.
+        if (!explorer.openSession) return explorer;
+        return recordAnswer(
           shouldSplitSession(explorer) ? splitSession(explorer, createId(), context.now) : explorer,
           report,
           context,
-        ),
-      ),
+        );
+      }),
     );
 }
 

@@ -48,7 +48,7 @@ export function DeleteAccountButton({ disabled, onConfirm }: DeleteAccountButton
       {step === 'second' && (
         <Dialog
           title="Are you sure?"
-          message="Stars, coins, pets and history cannot be brought back."
+          message={`Stars, coins, pets and history cannot be brought back.${deviceWarning}`}
           actions={[keepAction, { label: 'Delete forever', variant: 'danger', onPress: confirmDeletion }]}
           onDismiss={closeDialog}
         />

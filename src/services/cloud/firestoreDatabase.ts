@@ -3,6 +3,7 @@ import {
   collection,
   doc,
   documentId,
+  endAt,
   getDoc,
   getDocs,
   limit,
@@ -23,12 +24,10 @@ import {
   type Transaction,
 } from 'firebase/firestore/lite';
 import pTimeout from 'p-timeout';
-import { splitIntoBatches } from './batches';
 import { RefusedError, type CloudDatabase, type CloudDocument, type CloudWrite } from './types';
 
 const REQUEST_TIMEOUT_MS = 30_000;
-/** Firestore's limit on the values of an `in` filter. */
-const MAX_FILTER_VALUES = 30;
+const CHANGE_ORDER = [orderBy('syncedAt'), orderBy(documentId())];
 const REFUSAL_CODES: FirestoreErrorCode[] = ['permission-denied', 'invalid-argument'];
 
 async function sendRequest<T>(request: () => Promise<T>): Promise<T> {
@@ -62,18 +61,18 @@ export function createFirestoreDatabase(firestore: Firestore): CloudDatabase {
       const snapshot = await sendRequest(() => getDoc(doc(firestore, path)));
       return snapshot.exists() ? convertSnapshot(snapshot) : null;
     },
-    getDocuments: async (path, ids) => {
-      const queries = splitIntoBatches(ids, MAX_FILTER_VALUES).map((batchIds) =>
-        runQuery(path, [where(documentId(), 'in', batchIds)]),
-      );
-      return (await Promise.all(queries)).flat();
-    },
     listDocuments: (path, maxCount) => runQuery(path, maxCount ? [limit(maxCount)] : []),
     listChanges: (path, { syncedAt, id }, maxCount) => {
       const startTime = Timestamp.fromMillis(syncedAt);
       const start = id === undefined ? startAt(startTime) : startAfter(startTime, id);
-      return runQuery(path, [orderBy('syncedAt'), orderBy(documentId()), start, limit(maxCount)]);
+      return runQuery(path, [...CHANGE_ORDER, start, limit(maxCount)]);
     },
+    listRange: (path, first, last) =>
+      runQuery(path, [
+        ...CHANGE_ORDER,
+        startAt(Timestamp.fromMillis(first.syncedAt), first.id),
+        endAt(Timestamp.fromMillis(last.syncedAt), last.id),
+      ]),
     writeDocuments: (writes) =>
       sendRequest(() =>
         runTransaction(firestore, async (transaction) => {

@@ -3,10 +3,13 @@ import type { SignInCredential } from '../signIn/types';
 
 export type DocumentFields = Record<string, unknown>;
 
-export interface CloudDocument {
+export interface DocumentPosition {
   id: string;
   /** Server time of the last write, in epoch milliseconds. */
   syncedAt: number;
+}
+
+export interface CloudDocument extends DocumentPosition {
   fields: DocumentFields;
 }
 
@@ -29,11 +32,15 @@ export class RefusedError extends Error {}
 /** Methods reject with RefusedError for a refusal. Any other rejection leaves the outcome of a write unknown. */
 export interface CloudDatabase {
   getDocument(path: string): Promise<CloudDocument | null>;
-  /** Omits the ids that do not exist. */
-  getDocuments(collectionPath: string, ids: string[]): Promise<CloudDocument[]>;
   listDocuments(collectionPath: string, maxCount?: number): Promise<CloudDocument[]>;
   /** Ordered by `syncedAt`, then `id`. */
   listChanges(collectionPath: string, start: PageStart, maxCount: number): Promise<CloudDocument[]>;
+  /** Lists from the position of `first` to that of `last` in the same order, both included. */
+  listRange(
+    collectionPath: string,
+    first: DocumentPosition,
+    last: DocumentPosition,
+  ): Promise<CloudDocument[]>;
   /** Applies all `writes` in one transaction, with one `syncedAt`. */
   writeDocuments(writes: CloudWrite[]): Promise<void>;
   deleteDocuments(paths: string[]): Promise<void>;

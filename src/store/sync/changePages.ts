@@ -1,5 +1,5 @@
 import { decodeDocuments, getProfilePath, type Collection } from '../../services/cloud/format';
-import type { PageStart } from '../../services/cloud/types';
+import type { CloudDocument, PageStart } from '../../services/cloud/types';
 import type { SyncRun } from './syncRun';
 
 export const PAGE_SIZE = 200;
@@ -12,23 +12,32 @@ export interface ChangeQuery<T> {
   cursor: number;
 }
 
-/** Calls `handlePage` for each page written since `cursor`. `resumeTime` is null on the last page. */
+export interface ChangePage<T> {
+  documents: CloudDocument[];
+  /** The well-formed ones among `documents`, decoded. */
+  records: T[];
+  /** The cursor from which to resume, or null on the last page. */
+  resumeTime: number | null;
+}
+
+/** Calls `handlePage` for each page of documents written since `cursor`. */
 export async function readChangePages<T>(
   { database, userId }: SyncRun,
   { profileId, collection, cursor }: ChangeQuery<T>,
-  handlePage: (records: T[], resumeTime: number | null) => Promise<void> | void,
+  handlePage: (page: ChangePage<T>) => Promise<void> | void,
 ): Promise<void> {
   const path = `${getProfilePath(userId, profileId)}/${collection.name}`;
   let start: PageStart | undefined = { syncedAt: Math.max(0, cursor - CURSOR_OVERLAP_MS) };
   while (start) {
     const documents = await database.listChanges(path, start, PAGE_SIZE);
     start = documents[PAGE_SIZE - 1];
-    await handlePage(decodeDocuments(collection, documents), start?.syncedAt ?? null);
+    const records = decodeDocuments(collection, documents);
+    await handlePage({ documents, records, resumeTime: start?.syncedAt ?? null });
   }
 }
 
 export async function readAllChanges<T>(run: SyncRun, query: ChangeQuery<T>): Promise<T[]> {
   const changes: T[] = [];
-  await readChangePages(run, query, (records) => void changes.push(...records));
+  await readChangePages(run, query, ({ records }) => void changes.push(...records));
   return changes;
 }

@@ -1,3 +1,4 @@
+import { getElement } from '../../engine/arrays';
 import type { DailyPlay, Session, SessionLog } from '../../engine/model';
 import { applyCloudDays, applyCloudSessions, setCursor } from '../../engine/sync/cloudChanges';
 import {
@@ -7,40 +8,49 @@ import {
   type Collection,
 } from '../../services/cloud/format';
 import { appendHistory } from '../../services/storage/history';
-import { readChangePages } from './changePages';
+import { readChangePages, type ChangePage } from './changePages';
 import { applySyncUpdate, attemptStep, getExplorer, type SyncRun } from './syncRun';
 
 interface HistoryPart<T> {
   cursorName: 'dailyPlay' | 'sessions';
   collection: Collection<T>;
-  storePage(run: SyncRun, profileId: string, records: T[]): Promise<void> | void;
+  storePage(run: SyncRun, profileId: string, page: ChangePage<T>): Promise<void> | void;
 }
 
-function storeDays(run: SyncRun, profileId: string, days: DailyPlay[]): void {
-  applySyncUpdate(run, profileId, (explorer) => applyCloudDays(explorer, days, run.clock.getTime()));
+function storeDays(run: SyncRun, profileId: string, { records }: ChangePage<DailyPlay>): void {
+  applySyncUpdate(run, profileId, (explorer) => applyCloudDays(explorer, records, run.clock.getTime()));
 }
 
-async function readSessionLogs(run: SyncRun, profileId: string, sessions: Session[]): Promise<SessionLog[]> {
+/**
+ * A session and its answers are written together under one id, so both collections have the same order.
+ * A session that was written again between the two reads is omitted here, and arrives at its new position.
+ */
+async function readSessionLogs(
+  run: SyncRun,
+  profileId: string,
+  { documents, records }: ChangePage<Session>,
+): Promise<SessionLog[]> {
   const path = `${getProfilePath(run.userId, profileId)}/${SUBCOLLECTIONS.answers.name}`;
-  const sessionIds = sessions.map(({ id }) => id);
-  const answerLists = decodeDocuments(
-    SUBCOLLECTIONS.answers,
-    await run.database.getDocuments(path, sessionIds),
+  const answerDocuments = await run.database.listRange(
+    path,
+    getElement(documents, 0),
+    getElement(documents, -1),
   );
-  return sessions.flatMap((session) => {
+  const answerLists = decodeDocuments(SUBCOLLECTIONS.answers, answerDocuments);
+  return records.flatMap((session) => {
     const answers = answerLists.find(({ sessionId }) => sessionId === session.id)?.answers;
     return answers ? [{ session, answers }] : [];
   });
 }
 
-async function storeSessions(run: SyncRun, profileId: string, sessions: Session[]): Promise<void> {
+async function storeSessions(run: SyncRun, profileId: string, page: ChangePage<Session>): Promise<void> {
   const storedIds = getExplorer(run, profileId).recentSessions.map(({ id }) => id);
-  const newSessions = sessions.filter(({ id }) => !storedIds.includes(id));
-  if (newSessions.length === 0) return;
-  const logs = await readSessionLogs(run, profileId, newSessions);
+  if (page.records.every(({ id }) => storedIds.includes(id))) return;
+  const logs = await readSessionLogs(run, profileId, page);
   // getExplorer throws if the explorer was removed during the request, so no history outlives it.
   await appendHistory(run.storage, getExplorer(run, profileId).profile.id, { sessions: logs, days: [] });
-  applySyncUpdate(run, profileId, (explorer) => applyCloudSessions(explorer, newSessions));
+  const sessions = logs.map(({ session }) => session);
+  applySyncUpdate(run, profileId, (explorer) => applyCloudSessions(explorer, sessions));
 }
 
 const DAYS: HistoryPart<DailyPlay> = {
@@ -59,9 +69,9 @@ async function downloadPart<T>(run: SyncRun, profileId: string, part: HistoryPar
   const { cursorName, collection, storePage } = part;
   const { state: targetTime, [cursorName]: cursor } = getExplorer(run, profileId).sync.cursors;
   if (cursor === targetTime) return;
-  await readChangePages(run, { profileId, collection, cursor }, async (records, resumeTime) => {
-    await storePage(run, profileId, records);
-    const nextCursor = resumeTime === null ? targetTime : Math.min(resumeTime, targetTime - 1);
+  await readChangePages(run, { profileId, collection, cursor }, async (page) => {
+    await storePage(run, profileId, page);
+    const nextCursor = page.resumeTime === null ? targetTime : Math.min(page.resumeTime, targetTime - 1);
     applySyncUpdate(run, profileId, (explorer) => setCursor(explorer, cursorName, nextCursor));
   });
 }
