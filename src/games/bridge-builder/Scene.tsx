@@ -7,6 +7,7 @@ import type { Frame } from '../kit/geometry';
 import { ScenePet } from '../kit/ScenePet';
 import { useSceneLayout } from '../kit/Stage';
 import { Tween } from '../kit/Tween';
+import { useDelayedSoundEffect } from '../kit/useDelayedSoundEffect';
 import type { GameView, SceneProps } from '../types';
 import { Canyon } from './Canyon';
 import { CutPlank, PLANK_FLIGHT_MS } from './CutPlank';
@@ -54,6 +55,7 @@ function Scene({
   const isGuideShown = focus === 'spaces' || (item.hasSupport && move.rulerOffset === 0 && !isBridgeLaid);
   const isCrossing = phase === 'right';
   const petX = isCrossing ? gap.x + gap.width - 4 : gap.x - PET.width + 4;
+  useDelayedSoundEffect(isBridgeLaid ? 'thud' : null, PLANK_FLIGHT_MS);
 
   const getPlankLocation = (toolIndex: number): 'bench' | 'gap' | 'hidden' => {
     const isSelected = toolIndex === move.toolIndex;

@@ -155,7 +155,7 @@ export function createLinePlotItem(columns: Column[], critters: Critter[]): Cont
   return {
     text: isRounded
       ? 'Measure each worm to the nearest inch. Plot its length.'
-      : 'Tap a worm to measure it. Then tap its number below.',
+      : 'Tap a worm to measure it. Then tap that number on the line plot.',
     summary: `Measure ${critters.length} worms and show their lengths on a line plot.`,
     hint: 'Tap a worm. Which mark is nearest its nose? Tap that same number on the line plot.',
     steps: [

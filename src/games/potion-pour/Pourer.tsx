@@ -14,6 +14,8 @@ const TEAPOT = { width: 84, height: 56 };
 /** The cup's image is its square body plus the handle. */
 const CUP_ASPECT_RATIO = 1.3;
 const STREAM_WIDTH = 7;
+/** As a fraction of the vessel's width; clear of the numbers on its scale. */
+const STREAM_POSITION = 0.72;
 
 interface PourerProps {
   vesselFrame: Frame;
@@ -36,7 +38,7 @@ export function Pourer({
 }: PourerProps): ReactNode {
   const size = cupSize ? { width: cupSize * CUP_ASPECT_RATIO, height: cupSize } : TEAPOT;
   const spout = {
-    x: vesselFrame.x + vesselFrame.width * (cupSize ? 0.5 : 0.7),
+    x: vesselFrame.x + vesselFrame.width * STREAM_POSITION,
     y: vesselFrame.y - size.height - 22,
   };
   return (

@@ -50,7 +50,7 @@ function solveItem({ text, data }: { text: string; data: GraphData }): GraphMove
   };
 }
 
-export async function findLabel(driver: SceneDriver, pattern: RegExp) {
+async function findLabel(driver: SceneDriver, pattern: RegExp) {
   return (await driver.listLabels()).find((label) => pattern.test(label));
 }
 

@@ -44,7 +44,7 @@ function solveItem({ text, data }): LengthMove {
   return createMove(data, toolIndex, data.length - (data.oldPlank?.length ?? 0));
 }
 
-export async function readSpan(driver: SceneDriver, name: string) {
+async function readSpan(driver: SceneDriver, name: string) {
   const match = (await driver.listLabels())
     .join()
     .match(new RegExp(`The ${name} goes from mark (\\d+) to mark (\\d+)`));

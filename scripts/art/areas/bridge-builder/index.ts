@@ -17,7 +17,6 @@ const backdrop = createBackdrop(`
   <circle cx="372" cy="286" r="44" fill="#FFF6C2" opacity=".5"/><circle cx="372" cy="286" r="27" fill="#FFE873"/>
   ${drawCloud(120, 284, 0.8)}${drawCloud(330, 306, 0.55)}
   <path d="M0 540l70-74l56 50l60-58l54 52l62-60l60 62l50-44l68 70v130H0z" fill="#B7D5EE"/>
-  <path d="M186 458l17 17l-12-2l-6 7l-14-7zM302 450l17 18l-12-3l-7 8l-14-8z" fill="#fff"/>
   <path d="M0 580q110-50 222-8h36q110-44 222 8v90H0z" fill="#8CCFA0"/>
   <path d="M222 572h36l7 86h-50z" fill="#D7F5FF"/><path d="M231 580v46M241 596v54M250 578v40" stroke="#fff" stroke-width="3"/>
   ${drawRepeated(4, (index) => drawMirrored(240, drawScenery('evergreen-tree', 108 + index * 29, 654, 40 + (index % 2) * 14)))}
