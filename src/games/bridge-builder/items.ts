@@ -1,30 +1,16 @@
 import { getElement } from '../../engine/arrays';
-import { clampValue } from '../kit/geometry';
 import type { ItemContent, Step } from '../types';
 import { measureGap, type LengthData, type LengthMove } from './model';
-import type { FamiliarObject } from './objects';
-import {
-  CENTIMETER_RULER,
-  convertLength,
-  FOOT_TAPE,
-  formatLength,
-  INCH_RULER,
-  METER_STICK,
-  METER_TAPE,
-  UNITS,
-  YARDSTICK,
-  type Tool,
-} from './tools';
+import { convertLength, formatLength, UNITS, type Tool } from './tools';
 
-type Content = ItemContent<LengthData, LengthMove>;
+export type Content = ItemContent<LengthData, LengthMove>;
 /** The tool with the longer unit comes first. */
 export type ToolPair = [Tool, Tool];
 
 const INCH_WIDTH = 28;
 const SMALL_UNIT_WIDTH = 19;
-const MARK_SPACING = { min: 18, max: 60 };
 
-function createData(tool: Tool, length: number, overrides: Partial<LengthData>): LengthData {
+export function createData(tool: Tool, length: number, overrides: Partial<LengthData>): LengthData {
   return {
     task: 'measure',
     tools: [tool],
@@ -39,12 +25,12 @@ function createData(tool: Tool, length: number, overrides: Partial<LengthData>):
 }
 
 /** The solution's tool, lined up with the gap, with the saw at `cutLength`. */
-function createMove({ tools, solutionToolIndex }: LengthData, cutLength = 0): LengthMove {
+export function createMove({ tools, solutionToolIndex }: LengthData, cutLength = 0): LengthMove {
   const cutLengths = tools.map((_, index) => (index === solutionToolIndex ? cutLength : 0));
   return { toolIndex: solutionToolIndex, rulerOffset: 0, cutLengths };
 }
 
-function listMeasureSteps(data: LengthData): Step<LengthMove>[] {
+export function listMeasureSteps(data: LengthData): Step<LengthMove>[] {
   const tool = getElement(data.tools, data.solutionToolIndex);
   const length = measureGap(data, tool);
   const isExact = !(data.unit === 'inch' && tool.unit === 'centimeter');
@@ -133,82 +119,6 @@ export function createCompareItem(
     ],
     answer,
     mathKey: `${length} - ${oldPlank.length}`,
-    data,
-  };
-}
-
-function isMetric({ unit }: Tool): boolean {
-  return unit === 'centimeter' || unit === 'meter';
-}
-
-/** Returns the scale at which `length` is nearest to `drawnWidth` while the marks stay readable. */
-function fitUnitWidth({ step }: Tool, length: number, drawnWidth: number): number {
-  return clampValue(Math.floor((drawnWidth * step) / length), MARK_SPACING.min, MARK_SPACING.max) / step;
-}
-
-export function createChooseToolItem(
-  { name, tool }: FamiliarObject,
-  length: number,
-  drawnWidth: number,
-): Content {
-  const tools = isMetric(tool)
-    ? [CENTIMETER_RULER, METER_STICK, METER_TAPE]
-    : [INCH_RULER, YARDSTICK, FOOT_TAPE];
-  const data = createData(tool, length, {
-    task: 'choose-tool',
-    tools,
-    solutionToolIndex: tools.indexOf(tool),
-    unitWidth: fitUnitWidth(tool, length, drawnWidth),
-    objectName: name,
-  });
-  const toolName = tool.name.toLowerCase();
-  return {
-    text: `This gap is as long as a ${name}. Pick a tool and measure it.`,
-    summary: `Choose a tool and measure a ${name}.`,
-    hint: `Think of a real ${name}. Small things need a short tool. Big things need a long one.`,
-    steps: [
-      { text: `Think of a real ${name}. A ${toolName} is a good size for it.`, move: createMove(data) },
-      ...listMeasureSteps(data),
-    ],
-    answer: `${formatLength(length, tool.unit)} (${toolName})`,
-    mathKey: `${name} in ${tool.unit}`,
-    data,
-  };
-}
-
-export function createEstimateItem(
-  { name, tool, typicalLength }: FamiliarObject,
-  drawnWidth: number,
-): Content {
-  const tools = isMetric(tool) ? [CENTIMETER_RULER, METER_TAPE] : [INCH_RULER, FOOT_TAPE];
-  const data = createData(tool, typicalLength, {
-    task: 'estimate',
-    tools,
-    solutionToolIndex: tools.findIndex(({ unit }) => unit === tool.unit),
-    unitWidth: fitUnitWidth(tool, typicalLength, drawnWidth),
-    objectName: name,
-  });
-  const { plural, benchmark } = UNITS[tool.unit];
-  const answer = `about ${formatLength(typicalLength, tool.unit)}`;
-  return {
-    text: `About how long is a real ${name}?\nCut a plank to match.`,
-    summary: `About how long is a ${name}?`,
-    hint: tools.map(({ unit }) => UNITS[unit].benchmark).join(' '),
-    steps: [
-      { text: `${benchmark} Use ${plural} for a ${name}.`, move: createMove(data) },
-      {
-        text: `This piece stands for 1 ${tool.unit}. Picture how many fit along the ${name}.`,
-        move: createMove(data, 1),
-        focus: 'spaces',
-      },
-      {
-        text: `About ${typicalLength} fit. A ${name} is ${answer} long.`,
-        move: createMove(data, typicalLength),
-        focus: 'bridge',
-      },
-    ],
-    answer,
-    mathKey: `${name} in ${tool.unit}`,
     data,
   };
 }

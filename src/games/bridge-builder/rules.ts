@@ -1,14 +1,13 @@
 import type { GameRules, ItemKind, ItemRequest } from '../types';
 import {
   createBrokenRulerItem,
-  createChooseToolItem,
   createChooseUnitItem,
   createCompareItem,
-  createEstimateItem,
   createMeasureItem,
   createMeasureTwiceItem,
   type ToolPair,
 } from './items';
+import { createChooseToolItem, createEstimateItem } from './objectItems';
 import { judgeMove } from './judge';
 import { createInitialMove, type LengthData, type LengthMove } from './model';
 import { FAMILIAR_OBJECTS, type FamiliarObject } from './objects';

@@ -1,17 +1,15 @@
 import { createRange, getElement } from '../../engine/arrays';
 import type { ItemContent, ItemRequest } from '../types';
 import { createCompareJarsItem, createCountCupsItem, createPourCupsItem } from './cupItems';
+import { createEstimateItem, createFillItem, createReadItem } from './literItems';
 import {
   createBatchesItem,
   createCombineItem,
-  createEstimateItem,
-  createFillItem,
   createPourDifferenceItem,
-  createReadItem,
   createTakeAwayItem,
   createTopUpItem,
   createTotalItem,
-} from './literItems';
+} from './storyItems';
 import type { CapacityData, CapacityMove, JugScale } from './model';
 
 /** Keyed by kind id. */

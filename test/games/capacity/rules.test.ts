@@ -3,8 +3,8 @@ import {
   createEstimateItem,
   createFillItem,
   createReadItem,
-  createTopUpItem,
 } from '../../../src/games/potion-pour/literItems';
+import { createTopUpItem } from '../../../src/games/potion-pour/storyItems';
 import { createMove, pourStep } from '../../../src/games/potion-pour/model';
 import { rules } from '../../../src/games/potion-pour/rules';
 

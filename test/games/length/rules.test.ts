@@ -1,12 +1,11 @@
 import {
   createBrokenRulerItem,
-  createChooseToolItem,
   createChooseUnitItem,
   createCompareItem,
-  createEstimateItem,
   createMeasureItem,
   createMeasureTwiceItem,
 } from '../../../src/games/bridge-builder/items';
+import { createChooseToolItem, createEstimateItem } from '../../../src/games/bridge-builder/objectItems';
 import { FAMILIAR_OBJECTS } from '../../../src/games/bridge-builder/objects';
 import { rules } from '../../../src/games/bridge-builder/rules';
 import {
