@@ -9,7 +9,7 @@ import { useSceneLayout } from '../kit/Stage';
 import { Tween } from '../kit/Tween';
 import { BoulderPiece } from './BoulderPiece';
 import { getCutOffset, getWagonFrame, type BoulderLayout } from './layout';
-import type { BoulderMove, Split } from './model';
+import { describeCrystals, type BoulderMove, type Split } from './model';
 
 const SPLIT_DISTANCE = 14;
 const TAG_SIZE = { width: 40, height: 28 };
@@ -78,6 +78,7 @@ export function Boulder({
     { side: 'right', direction: 1, startIndex: cutIndex, endIndex: crystals.length },
   ];
   return pieces.map(({ side, direction, startIndex, endIndex }) => {
+    const value = sumValues(crystals.slice(startIndex, endIndex));
     const centerX = Math.round(getCutOffset(layout, (startIndex + endIndex) / 2));
     const wagonFrame = getWagonFrame(split?.loadedSide === side ? 0 : 1, sceneHeight);
     const position = split
@@ -94,10 +95,10 @@ export function Boulder({
         easing={split ? 'accelerate' : 'overshoot'}
         style={{ transformOrigin: `${centerX}px 50%` }}
       >
-        <BoulderPiece layout={layout} crystals={crystals} startIndex={startIndex} endIndex={endIndex} />
-        {arePiecesLabelled && (
-          <ValueTag value={sumValues(crystals.slice(startIndex, endIndex))} x={centerX} y={tagY} />
-        )}
+        <Box frame={{ ...frame, x: 0, y: 0 }} label={`The ${side} piece: ${describeCrystals(value)}`}>
+          <BoulderPiece layout={layout} crystals={crystals} startIndex={startIndex} endIndex={endIndex} />
+        </Box>
+        {arePiecesLabelled && <ValueTag value={value} x={centerX} y={tagY} />}
       </Tween>
     );
   });

@@ -6,9 +6,9 @@ import { TrophyRow } from '../kit/TrophyRow';
 
 const FOSSIL_SIZE = { width: 300, height: 130 };
 const BONES = [
-  { source: hips, frame: { x: 106, y: 36, width: 48, height: 44 } },
   { source: leg, frame: { x: 128, y: 58, width: 48, height: 70 } },
   { source: leg, frame: { x: 102, y: 60, width: 48, height: 70 } },
+  { source: hips, frame: { x: 106, y: 36, width: 48, height: 44 } },
   { source: ribs, frame: { x: 148, y: 32, width: 60, height: 56 } },
   { source: tail, frame: { x: 54, y: 38, width: 58, height: 34 } },
   { source: tailTip, frame: { x: 2, y: 36, width: 58, height: 34 } },

@@ -103,6 +103,13 @@ function Scene({
         from={{ x: layout.frame.x + 20, y: chiselTip.y }}
         to={{ x: layout.frame.x + layout.frame.width - 20, y: chiselTip.y }}
       />
+      {move.cutIndex > 0 && (
+        <GuideHand
+          key={move.cutIndex}
+          controlId="boulder-smash/smash"
+          from={{ x: 240, y: sceneHeight - 64 }}
+        />
+      )}
     </>
   );
 }

@@ -1,7 +1,7 @@
-import { formatBlockCount, splitIntoBlocks } from '../kit/baseTen';
 import type { ItemContent, Step } from '../types';
 import {
   applyToWagon,
+  describeCrystals,
   formatExpression,
   formatSentence,
   getAnswer,
@@ -9,7 +9,6 @@ import {
   getOperator,
   INITIAL_MOVE,
   listCrystals,
-  splitBoulder,
   type BoulderData,
   type BoulderFocus,
   type BoulderMove,
@@ -31,12 +30,18 @@ function createStep(text: string, move: BoulderMove, focus?: BoulderFocus): Step
   return { text, move, focus };
 }
 
+/** Counts the needed piece from the left end, unless it is ones that lie to the right of tens. */
+function findWorkedCutIndex(data: BoulderData): number {
+  const crystals = listCrystals(data.boulder);
+  const piece = getNeededPiece(data);
+  if (piece >= 10) return piece / 10;
+  return crystals.includes(10) ? crystals.length - piece : piece;
+}
+
 function createItem(data: BoulderData, texts: ItemTexts): Content {
   const question = formatSentence(data, '?');
   const answer = String(getAnswer(data));
-  const cutIndex = listCrystals(data.boulder).findIndex(
-    (_, index) => splitBoulder(data, index).loaded === getNeededPiece(data),
-  );
+  const cutIndex = findWorkedCutIndex(data);
   return {
     text: `${texts.instruction}\n${question}`,
     summary: question,
@@ -51,15 +56,6 @@ function createItem(data: BoulderData, texts: ItemTexts): Content {
     mathKey: `${data.task} ${data.wagon} ${data.boulder}`,
     data,
   };
-}
-
-/** Returns "4 tens and 7 ones", leaving out an empty place. */
-function describeCrystals(value: number): string {
-  const blocks = splitIntoBlocks(value);
-  return (['tens', 'ones'] as const)
-    .filter((place) => blocks[place] > 0)
-    .map((place) => formatBlockCount(blocks[place], place))
-    .join(' and ');
 }
 
 export function createPartnersItem(boulder: number, piece: number): Content {

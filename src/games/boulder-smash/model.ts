@@ -1,5 +1,5 @@
 import { createRange, sumValues } from '../../engine/arrays';
-import { splitIntoBlocks } from '../kit/baseTen';
+import { formatBlockCount, splitIntoBlocks } from '../kit/baseTen';
 
 export interface BoulderData {
   /** `partners`: break off a piece equal to `wagon`. `add` and `subtract`: break off a piece that takes `wagon` to a ten. */
@@ -26,6 +26,15 @@ export const INITIAL_MOVE: BoulderMove = { cutIndex: 0, isSplit: false, digits: 
 export function listCrystals(boulder: number): number[] {
   const { tens, ones } = boulder === 10 ? { tens: 0, ones: 10 } : splitIntoBlocks(boulder);
   return createRange(tens + ones).map((index) => (index < tens ? 10 : 1));
+}
+
+/** Returns "4 tens and 7 ones", leaving out an empty place. */
+export function describeCrystals(value: number): string {
+  const blocks = splitIntoBlocks(value);
+  return (['tens', 'ones'] as const)
+    .filter((place) => blocks[place] > 0)
+    .map((place) => formatBlockCount(blocks[place], place))
+    .join(' and ');
 }
 
 export function getOperator({ task }: BoulderData): '+' | '−' {

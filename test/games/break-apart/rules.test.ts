@@ -1,5 +1,6 @@
 import { createRange, sumValues } from '../../../src/engine/arrays';
 import { computeCargo } from '../../../src/games/boulder-smash/cargoModel';
+import { createPartnersItem } from '../../../src/games/boulder-smash/items';
 import { findCutIndex, getBoulderLayout, getCutOffset } from '../../../src/games/boulder-smash/layout';
 import { listCrystals, type BoulderData } from '../../../src/games/boulder-smash/model';
 import { rules } from '../../../src/games/boulder-smash/rules';
@@ -28,6 +29,10 @@ describe('break-apart', () => {
     expect(rules.judgeMove({ ...createSum(38, 7), unknown: 'remainder' }, createMove(2, 45))).toMatchObject({
       slipId: 'result-after-equals',
     });
+  });
+
+  test('the worked solution for 6 off of 10 cuts after the sixth crystal', () => {
+    expect(createPartnersItem(10, 6).steps.at(-1).move.cutIndex).toBe(6);
   });
 
   test('a second try keeps a split that fits', () => {
