@@ -65,8 +65,8 @@ function Controls({ item, move, phase, focus, onChange, onCommit }: Props): Reac
   }
 
   const plantPiece = (piece: Piece, slot: SlotAddress | undefined): boolean => {
+    playEffect(slot ? 'pop' : 'thud');
     if (!slot) return false;
-    playEffect('pop');
     setIsKeypadOpen(false);
     onChange(setSlot(move, slot, piece));
     return true;

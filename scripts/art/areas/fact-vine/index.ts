@@ -26,7 +26,7 @@ const backdrop = createBackdrop(`
   <rect y="732" width="480" height="188" fill="url(#soil)"/>
   <path d="M0 728H480v8${'q-10 12-20 0'.repeat(24)}z" fill="#4FAE4E"/>
   ${drawRepeated(26, (index) => `<ellipse cx="${(index * 97) % 480}" cy="${760 + ((index * 53) % 150)}" rx="${5 + (index % 3) * 3}" ry="3" fill="#553016" opacity=".4"/>`)}
-  ${drawScenery('snail', 300, 732, 26)}${drawScenery('mushroom', 446, 850, 38)}${drawScenery('mushroom', 30, 820, 30)}
+  ${drawScenery('mushroom', 446, 850, 38)}${drawScenery('mushroom', 30, 820, 30)}
 `);
 
 function createLeaf(light: string, fill: string, edge: string): string {
@@ -90,6 +90,7 @@ const pod = createSvg(
   `${defineGradient('shell', '#8FDC6E', '#3FA447')}
   <path d="M2 22Q14 22 28 8Q36 2 60 2H176C206 2 216 22 230 26C224 60 206 74 176 74H60C22 74 8 56 2 22z" fill="url(#shell)" stroke="#1F5F28" stroke-width="2.5"/>
   <rect x="18" y="7" width="196" height="60" rx="30" fill="#24702F"/>`,
+  2,
 );
 
 const cloudCastle = createSvg(
