@@ -7,7 +7,13 @@ export const GAME_TABLE = {
   'number-line': defineGame(() => import('./sky-drop/rules'), () => import('./sky-drop/Scene')),
   compare: defineGame(() => import('./seesaw-circus/compare/rules'), () => import('./seesaw-circus/compare/Scene')),
   rounding: defineGame(() => import('./snowball-hills/rules'), () => import('./snowball-hills/Scene')),
+  'add-facts': defineGame(() => import('./coin-dash/rules'), () => import('./coin-dash/Scene')),
+  'fact-families': defineGame(() => import('./fact-vine/rules'), () => import('./fact-vine/Scene')),
+  'break-apart': defineGame(() => import('./boulder-smash/rules'), () => import('./boulder-smash/Scene')),
   'regrouping': defineGame(() => import('./block-castle/regrouping/rules'), () => import('./block-castle/regrouping/Scene')),
   'stories': defineGame(() => import('./story-stage/rules'), () => import('./story-stage/Scene')),
+  'length': defineGame(() => import('./bridge-builder/rules'), () => import('./bridge-builder/Scene')),
+  graphs: defineGame(() => import('./critter-count/rules'), () => import('./critter-count/Scene')),
+  capacity: defineGame(() => import('./potion-pour/rules'), () => import('./potion-pour/Scene')),
   weight: defineGame(() => import('./seesaw-circus/weight/rules'), () => import('./seesaw-circus/weight/Scene')),
 } as Record<SkillId, GameLoader>;

@@ -13,8 +13,10 @@ interface MathTextProps {
 
 /** A sentence with its numbers in bold and colour. */
 export function MathText({ text, size, color, numberColor, role, isBold }: MathTextProps): ReactNode {
+  // Non-breaking spaces keep an equation on one line.
+  const unbrokenText = text.replace(/ ([+−×=<>]) /g, '\u00A0$1\u00A0');
   // split() with a capture group puts the numbers at the odd indices.
-  const segments = text.split(/(\$?\d+(?:[:/]\d+)?¢?)/);
+  const segments = unbrokenText.split(/(\$?\d+(?:[:/]\d+)?¢?)/);
   const font = {
     fontFamily: isBold ? fonts.math : fonts.body,
     fontSize: size,

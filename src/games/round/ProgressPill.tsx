@@ -26,7 +26,7 @@ interface ProgressPillProps {
   timerProgress: DerivedValue<number> | null;
 }
 
-/** One dot per item: filled when right, a ring when missed, small while still to come. */
+/** One mark per item: filled when right, hollow when missed, small while still to come. */
 export function ProgressPill({ label, results, timerProgress }: ProgressPillProps): ReactNode {
   const theme = useTheme();
   return (
@@ -58,8 +58,8 @@ const styles = StyleSheet.create({
     boxShadow: shadows.soft,
   },
   dots: { flexDirection: 'row', justifyContent: 'space-between', alignItems: 'center', gap: 1 },
-  dot: { flex: 1, maxWidth: 12, aspectRatio: 1, borderRadius: radii.pill },
-  pending: { backgroundColor: palette.slate, transform: [{ scale: 0.5 }] },
+  dot: { flex: 1, maxWidth: 12, height: 12, borderRadius: radii.pill },
+  pending: { backgroundColor: palette.slate, transform: [{ scale: 0.6 }] },
   right: { backgroundColor: palette.right },
   missed: { borderWidth: 2, borderColor: palette.accent },
   timer: { flexDirection: 'row', alignItems: 'center', gap: 3 },

@@ -15,7 +15,7 @@ const TEXT_WIDTH = 270;
 const FONT_SIZES = [30, 26, 23, 20, 18, 16];
 const MIN_FONT_SIZE = 15;
 /** Average glyph width ÷ font size, with an allowance for word wrapping. */
-const GLYPH_WIDTH_RATIO = 0.6;
+const GLYPH_WIDTH_RATIO = 0.54;
 
 function selectFontSize(text: string, cardHeight: number): number {
   const countLines = (size: number): number =>

@@ -10,6 +10,7 @@ import { Touchable } from '../../components/Touchable';
 import { PET_IDS, PET_NAMES, type PetId } from '../../data/pets';
 import { parseNickname } from '../../engine/nickname';
 import { MAX_CONTENT_WIDTH, palette, radii, spacing, useTheme } from '../../styles/theme';
+import { UnsavedChangesGuard } from '../profiles/UnsavedChangesGuard';
 import { PetBanner } from './PetBanner';
 
 interface ExplorerFormProps {
@@ -62,6 +63,7 @@ export function ExplorerForm({
         returnKeyType="done"
         onChangeText={changeInput}
       />
+      {onBack && <UnsavedChangesGuard hasChanges={input.trim() !== ''} />}
       <PetBanner petId={selectedPetId} />
       <View role="radiogroup" aria-label="Pick a pet" style={styles.grid}>
         {PET_IDS.map((petId) => {

@@ -46,7 +46,7 @@ export async function createBrowserDriver(
   }
 
   return {
-    readQuestion: () => page.getByRole('heading').textContent(),
+    readQuestion: async () => (await page.getByRole('heading').textContent()).replaceAll('\u00A0', ' '),
     listLabels: async () => (await listLabelledElements(page)).map(({ label }) => label),
     tapElement: async (label) => performTouch(await getWindowPoints(label, [CENTER])),
     dragElement: async (label, targetLabel) =>
