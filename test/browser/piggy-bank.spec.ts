@@ -3,8 +3,8 @@ import { openControl } from './support/openControl';
 
 test('the belt carries its coins along, and moves on after a tap', async ({ page }) => {
   const driver = await openControl(page, 'coins', 'Save!');
-  const coin = page.getByLabel(/^Add a/).first();
-  await driver.tapElement(/^Add a/);
+  const coin = page.getByLabel('Add a penny').first();
+  await driver.tapElement('Add a penny');
   const initialBounds = await coin.boundingBox();
 
   await driver.advanceTime(1000);

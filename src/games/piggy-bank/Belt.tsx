@@ -53,7 +53,7 @@ function BeltCoin({ coin, slotIndex, distance, isValueShown, onTake }: BeltCoinP
         onTap={takeCoin}
         onDrop={handleDrop}
       >
-        <AnimatedView key={refillCount} animation={refillCount > 0 ? 'popIn' : null}>
+        <AnimatedView key={refillCount} style={styles.coin} animation={refillCount > 0 ? 'popIn' : null}>
           <MoneyPiece denomination={coin} quarterDiameter={64} isValueShown={isValueShown} />
         </AnimatedView>
       </Draggable>
@@ -104,5 +104,7 @@ export function Belt({ coins, level, isValueShown, onTake }: BeltProps): ReactNo
 }
 
 const styles = StyleSheet.create({
+  // A refill remounts the coin. If it were the touch target, the belt would never get onTouchEnd.
+  coin: { pointerEvents: 'none' },
   tread: { position: 'absolute', top: 0, bottom: 0, left: -TREAD_PERIOD, right: 0, pointerEvents: 'none' },
 });
