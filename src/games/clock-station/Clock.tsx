@@ -51,7 +51,7 @@ function ClockHand({ hand, time, isFocused, durationMs }: ClockHandProps): React
   const { length, width, color } = HANDS[hand];
   // The blade ends inside the ring of numerals; only a needle crosses it, so that they stay legible.
   const bladeLength = Math.min(length, MAX_BLADE_LENGTH);
-  const outline = `M-3 14L${-width / 2} ${-bladeLength * 0.6}L0 ${-bladeLength}V${-length}V${-bladeLength}L${width / 2} ${-bladeLength * 0.6}L3 14z`;
+  const outline = `M-3 0L${-width / 2} ${-bladeLength * 0.6}L0 ${-bladeLength}V${-length}V${-bladeLength}L${width / 2} ${-bladeLength * 0.6}L3 0z`;
   return (
     <Tween frame={HAND_FRAME} rotation={getHandAngle(hand, time)} durationMs={durationMs} easing="decelerate">
       <Svg

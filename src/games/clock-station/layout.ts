@@ -3,7 +3,7 @@ import { createCenteredFrame, MESSAGE_CLEARANCE, SCENE_WIDTH, type Frame } from 
 /** From the bottom of the scene to the top of the rail in the backdrop. */
 const RAIL_HEIGHT = 132;
 const COACH_HEIGHT = 56;
-const MAX_CLOCK_SIZE = 300;
+const MAX_CLOCK_SIZE = 288;
 
 export function getRailTop(sceneHeight: number): number {
   return sceneHeight - RAIL_HEIGHT;

@@ -5,7 +5,6 @@ import {
   crate,
   cupcake,
   hat,
-  peach,
   pear,
   watermelon,
   pineapple,
@@ -26,7 +25,7 @@ const SOURCES: Record<ProductName, number> = {
   banana,
   pear,
   carrot,
-  peach,
+
   pineapple,
   watermelon,
   cupcake,

@@ -1,7 +1,7 @@
 import { sumValues } from '../../engine/arrays';
 import type { Denomination } from '../kit/money/denominations';
 
-export const PRODUCE = ['banana', 'pear', 'carrot', 'peach'] as const;
+export const PRODUCE = ['banana', 'pear', 'carrot'] as const;
 export const TREATS = ['pineapple', 'watermelon', 'cupcake'] as const;
 export const GIFTS = ['teapot', 'hat', 'plant', 'scarf'] as const;
 

@@ -57,7 +57,6 @@ const dial = createSvg(
   `${defineGradient('brass', '#FFE98A', '#F2B632')}<circle cx="120" cy="120" r="118.5" fill="url(#brass)" stroke="#9A6400" stroke-width="3"/>
   <circle cx="120" cy="120" r="100" fill="#FFFDF5" stroke="#9A6400" stroke-width="2.5"/><circle cx="120" cy="120" r="60" fill="#FFF1D6"/>
   ${drawRepeated(60, (minute) => `<path d="M120 23v${minute % 5 === 0 ? 7 : 4}" stroke="#1F2937" stroke-width="${minute % 5 === 0 ? 2.6 : 1}" transform="rotate(${minute * 6} 120 120)"/>`)}`,
-  3,
 );
 
 const drum = createSvg(

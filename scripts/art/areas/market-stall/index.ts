@@ -28,10 +28,15 @@ const houses = HOUSES.map(({ top, wallColor, roofColor }, houseIndex) => {
     <path d="M-2 2L40-26L82 2z" fill="${roofColor}" stroke="${roofColor}" stroke-width="6"/>${windows}</g>`;
 }).join('');
 
+const ferrisWheel = `<g transform="translate(312 392)" stroke="#fff" stroke-width="3" fill="none">
+  <circle r="62"/><circle r="34" stroke-width="2"/><path d="M-32 90L0 0l32 90" stroke-width="5"/>
+  ${[...HOUSES, ...HOUSES].map(({ roofColor }, index) => `<g transform="rotate(${index * 30})" stroke-width="2"><path d="M0 0v-62"/><circle cy="-62" r="9" fill="${roofColor}" fill-opacity=".7"/></g>`).join('')}</g>`;
+
 // The counter's top edge is y 608, which is COUNTER_HEIGHT above the bottom of the scene.
 const backdrop = createBackdrop(`
   ${defineGradient('sky', '#58BFF2', '#9FDDFB', '#FFF1D0')}${defineGradient('wood', '#E9B574', '#D3944F')}
-  <rect width="480" height="560" fill="url(#sky)"/>${drawCloud(120, 352, 0.6)}${drawCloud(372, 360, 0.7)}${drawScenery('balloon', 250, 384, 48)}${houses}
+  <rect width="480" height="560" fill="url(#sky)"/>${drawCloud(120, 352, 0.6)}${drawCloud(430, 330, 0.7)}${drawScenery('balloon', 186, 392, 40)}
+  ${ferrisWheel}<path d="M0 470q90-56 200-14t280-6v110H0z" fill="#B5E3B4"/>${houses}
   ${drawRepeated(13, (index) => `<circle cx="${index * 40}" cy="${548 + (index % 2) * 6}" r="27" fill="${index % 2 === 0 ? '#7CCB86' : '#94D892'}"/>`)}
   <rect y="552" width="480" height="60" fill="#EADCC8"/>
   ${drawRepeated(36, (index) => `<ellipse cx="${(index % 12) * 42 + (Math.floor(index / 12) % 2) * 21}" cy="${562 + Math.floor(index / 12) * 17}" rx="16" ry="5.5" fill="#D8C5AB"/>`)}
@@ -106,7 +111,7 @@ export const area: ArtArea = {
     banana: '1f34c',
     pear: '1f350',
     carrot: '1f955',
-    peach: '1f351',
+
     pineapple: '1f34d',
     watermelon: '1f349',
     cupcake: '1f9c1',
