@@ -56,6 +56,7 @@ export const EFFECT_SCORES: Record<string, Score> = {
   splash: composeEffect(PROGRAMS.kalimba, [79, 72, 76, 67, 72, 60], 0.09, 0.7),
   clink: composeEffect(PROGRAMS.glockenspiel, [88, 93], 0.14, 0.6, 90),
   whistle: composeEffect(PROGRAMS.ocarina, [79, 76], 0.45, 0.8, 75),
+  buzzer: composeEffect(PROGRAMS.trumpet, [55, 55], 0.5, 0.8, 60),
   right: composeEffect(PROGRAMS.celesta, [72, 76, 79, 84], 0.16, 1, 120),
   miss: composeEffect(PROGRAMS.marimba, [64, 62, 64], 0.3, 0.8, 75),
   fanfare: composeEffect(PROGRAMS.trumpet, [67, 72, 76, 79, 76, 79, 84], 0.28, 1.8, 85),

@@ -1,3 +1,4 @@
+import buzzer from './buzzer.mp3';
 import clink from './clink.mp3';
 import fanfare from './fanfare.mp3';
 import miss from './miss.mp3';
@@ -14,6 +15,7 @@ import whoosh from './whoosh.mp3';
 import music from './music.mp3';
 
 export const EFFECT_SOURCES = {
+  buzzer,
   clink,
   fanfare,
   miss,

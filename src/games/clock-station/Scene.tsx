@@ -56,7 +56,7 @@ function Scene({
 
   useEffect(() => {
     if (phase === 'right') playEffect('whistle');
-    if (phase === 'timed-out') playEffect('clink');
+    if (phase === 'timed-out') playEffect('buzzer');
   }, [phase, playEffect]);
 
   return (
