@@ -10,6 +10,15 @@ function findDuplicateId(playlists: Playlist[]): string | undefined {
   return ids.find((id, index) => ids.indexOf(id) < index);
 }
 
+/** Two spellings of one subject would become two tabs in the app. */
+function findSubjectSpellings(playlists: Playlist[]): string[] {
+  const { compare } = new Intl.Collator('en', { sensitivity: 'base', ignorePunctuation: true });
+  const subjects = [...new Set(playlists.map(({ subject }) => subject))];
+  return subjects.filter((subject) =>
+    subjects.some((other) => other !== subject && compare(other, subject) === 0),
+  );
+}
+
 const catalogueSchema = v.pipe(
   v.string(),
   v.parseJson(),
@@ -18,6 +27,11 @@ const catalogueSchema = v.pipe(
   v.check(
     (playlists) => findDuplicateId(playlists) === undefined,
     ({ input }) => `Duplicate ${findDuplicateId(input)}`,
+  ),
+  v.check(
+    (playlists) => findSubjectSpellings(playlists).length === 0,
+    ({ input }) =>
+      `Expected one spelling of each subject, found ${JSON.stringify(findSubjectSpellings(input))}`,
   ),
 );
 

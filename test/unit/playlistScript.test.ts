@@ -34,6 +34,11 @@ describe('readCatalogue', () => {
     ['truncated JSON', '[{"id":', /Invalid JSON/],
     ['an empty list, which would remove every playlist', '[]', /at least one playlist/],
     ['a repeated playlist', JSON.stringify([PLAYLIST, PLAYLIST]), /Duplicate playlist id "place-value"/],
+    [
+      'two spellings of a subject',
+      JSON.stringify([PLAYLIST, { ...bundledPlaylists[1], subject: 'math.' }]),
+      /one spelling of each subject/,
+    ],
     ['a repeated video', JSON.stringify([PLAYLIST, { ...PLAYLIST, id: 'copy' }]), /Duplicate video id/],
     [
       'an http link',

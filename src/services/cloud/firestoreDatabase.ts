@@ -14,7 +14,6 @@ import {
   startAfter,
   startAt,
   Timestamp,
-  where,
   writeBatch,
   type DocumentSnapshot,
   type Firestore,
