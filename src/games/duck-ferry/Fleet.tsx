@@ -9,22 +9,23 @@ import { Box } from '../kit/Box';
 import { createCenteredFrame, getFrameStyle } from '../kit/geometry';
 import { useSceneState } from '../kit/SceneContext';
 import { SceneText } from '../kit/SceneText';
+import type { Item } from '../types';
 import type { Flock } from './boarding';
 import { Duck } from './Duck';
 import { getBoatFrame, getBoatSeatPose, getPondPose, type HarborLayout } from './layout';
+import type { OddEvenData, OddEvenMove } from './model';
 
 interface FleetProps {
   harbor: HarborLayout;
   flock: Flock;
-  /** Counts by twos on the hulls of the full boats. */
-  showsTotals?: boolean;
-  /** Marks the empty seat beside a duck that has no partner. */
-  marksEmptySeat: boolean;
+  item: Item<OddEvenData, OddEvenMove>;
 }
 
 /** Two-seat boats and a flock, whose ducks are either in the pond or in their seats. */
-export function Fleet({ harbor, flock, showsTotals, marksEmptySeat }: FleetProps): ReactNode {
-  const { isPaused } = useSceneState();
+export function Fleet({ harbor, flock, item }: FleetProps): ReactNode {
+  const { isPaused, phase } = useSceneState();
+  const showsTotals = phase !== 'asking' || item.level === 1;
+  const marksEmptySeat = phase !== 'asking' || item.hasSupport;
   const { duckCount, capacity, boardedDucks } = flock;
   const pairCount = Math.floor(boardedDucks.length / 2);
   const hasUnpairedDuck = boardedDucks.length % 2 === 1;

@@ -26,7 +26,6 @@ export function FlocksTask(props: TaskProps<FlocksData>): ReactNode {
     boardedDucks: getElement(move.boardedDucks, shownIndex),
   };
   const isBoarded = flock.boardedDucks.length === flock.duckCount;
-  const isRevealed = phase !== 'asking';
   const mooringPoses = move.docks.map((_, index) => getMooringPose(harbor, move.docks, index));
 
   const boardDucks = (ducks: number[]): void =>
@@ -39,12 +38,7 @@ export function FlocksTask(props: TaskProps<FlocksData>): ReactNode {
   return (
     <>
       <Voyage key={shownIndex}>
-        <Fleet
-          harbor={harbor}
-          flock={flock}
-          showsTotals={isRevealed || item.level === 1}
-          marksEmptySeat={isRevealed || item.hasSupport}
-        />
+        <Fleet harbor={harbor} flock={flock} item={item} />
       </Voyage>
       <Pond harbor={harbor} flock={flock} groupSize={2} onBoard={boardDucks} />
       <Docks harbor={harbor} sorting={{ ...sorting, sendToDock }} />

@@ -15,6 +15,7 @@ import { useSceneState } from '../kit/SceneContext';
 import { useSceneLayout } from '../kit/Stage';
 import { Tween } from '../kit/Tween';
 import { useGameClock } from '../kit/useGameClock';
+import type { Flock } from './boarding';
 import { Docks } from './Docks';
 import { Fleet } from './Fleet';
 import { getDockFrame, getHarborLayout, getMooringPose, type DuckPose, type HarborLayout } from './layout';
@@ -70,11 +71,10 @@ function Drift({ elapsedMs, swayPhase, distance, isActive, children }: DriftProp
   );
 }
 
-/** Shows a numeral's ones digit as ducks in boats. */
-function OnesFleet({ harbor, value }: { harbor: HarborLayout; value: number }): ReactNode {
+/** Pictures a numeral's ones digit as ducks in boats. */
+function createOnesFlock(value: number): Flock {
   const duckCount = value % 10;
-  const flock = { duckCount, capacity: SMALL_CAPACITY, boardedDucks: createRange(duckCount) };
-  return <Fleet harbor={harbor} flock={flock} marksEmptySeat />;
+  return { duckCount, capacity: SMALL_CAPACITY, boardedDucks: createRange(duckCount) };
 }
 
 /** Numbered ducks swim downstream, and the child swipes the front one to a dock. */
@@ -91,8 +91,13 @@ export function NumeralsTask(props: TaskProps<NumeralsData>): ReactNode {
   const getDuckPose = (index: number): DuckPose => {
     const dock = move.docks[index];
     if (!dock) return getQueuePose(harbor, index - move.docks.length);
-    if (index === explainedIndex)
-      return { x: getCenter(getDockFrame(harbor, dock)).x, y: getCenter(harbor.pond).y, size: 120 };
+    const dockX = getCenter(getDockFrame(harbor, dock)).x;
+    if (index === explainedIndex) return { x: dockX, y: getCenter(harbor.pond).y, size: 120 };
+    if (phase === 'right') {
+      // The sorted ducks parade up the river, each on its own dock's side.
+      const spacing = (harbor.controlsTop - harbor.fleetTop) / data.values.length;
+      return { x: dockX, y: harbor.controlsTop - index * spacing, size: spacing * 1.15 };
+    }
     return getMooringPose(harbor, move.docks, index);
   };
   const handleDrop = ({ x }: Point): boolean => {
@@ -104,7 +109,7 @@ export function NumeralsTask(props: TaskProps<NumeralsData>): ReactNode {
   return (
     <>
       {explainedIndex !== null && (
-        <OnesFleet harbor={harbor} value={getElement(data.values, explainedIndex)} />
+        <Fleet harbor={harbor} flock={createOnesFlock(getElement(data.values, explainedIndex))} item={item} />
       )}
       <Docks harbor={harbor} sorting={sorting} />
       {data.values.map((value, index) => {

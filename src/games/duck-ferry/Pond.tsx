@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { formatCount } from '../../engine/words';
 import { DragArea } from '../kit/DragArea';
 import { getCenter, type Point } from '../kit/geometry';
@@ -20,11 +20,19 @@ interface PondProps {
 /** The touch surface over the swimming ducks: a tap or a sweep sends the nearest ones to the boats. */
 export function Pond({ harbor, flock, groupSize, onBoard }: PondProps): ReactNode {
   const playEffect = useSoundEffect();
+  // A fast sweep can report several points to one render's callback, and each must add to the last.
+  const boardedDucksRef = useRef(flock.boardedDucks);
+  useEffect(() => {
+    boardedDucksRef.current = flock.boardedDucks;
+  }, [flock.boardedDucks]);
+
   const boardDucks = (point: Point, maxDistance = Infinity): void => {
-    const pickedDucks = pickDucks(harbor, flock, { point, maxDistance, groupSize });
+    const boardedDucks = boardedDucksRef.current;
+    const pickedDucks = pickDucks(harbor, { ...flock, boardedDucks }, { point, maxDistance, groupSize });
     if (pickedDucks.length === 0) return;
     playEffect('pop');
-    onBoard([...flock.boardedDucks, ...pickedDucks]);
+    boardedDucksRef.current = [...boardedDucks, ...pickedDucks];
+    onBoard(boardedDucksRef.current);
   };
   return (
     <DragArea

@@ -64,7 +64,7 @@ export function createLoadItem(lowerBound: number, capacity: number): Content {
     text: `Load an ${parity} number\nbetween ${lowerBound} and ${upperBound}.`,
     spoken: `Load an ${parity} number of ducks, between ${lowerBound} and ${upperBound}.`,
     summary: `Make an ${parity} number between ${lowerBound} and ${upperBound}.`,
-    hint: `Load more than ${formatCount(lowerBound, 'duck')} and fewer than ${upperBound}. ${PARITY_REASONS[parity]} in an ${parity} number.`,
+    hint: `Load more than ${formatCount(lowerBound, 'duck')} and fewer than ${upperBound}. In an ${parity} number, ${PARITY_REASONS[parity].toLowerCase()}.`,
     steps: [
       createStep(`Start with ${formatCount(lowerBound, 'duck')}. ${explainParity(lowerBound)}`, {
         boardedDucks: [createRange(lowerBound)],
@@ -94,7 +94,7 @@ export function createSplitItem(duckCount: number, isCountGiven: boolean): Conte
     hint: 'Think of your doubles. Which number plus itself gives every duck one seat?',
     steps: [
       createStep('Share fairly. Send one duck to each raft.', { seatCounts: [1, 1] }),
-      createStep(`Keep going, one and one, until no ducks are left. Each raft gets ${half}.`, {
+      createStep(`Keep going until no ducks are left. Each raft gets ${half}.`, {
         seatCounts: [half, half],
       }),
       createStep(`${equation}. An even number always splits into two equal parts.`, {

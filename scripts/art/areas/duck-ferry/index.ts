@@ -31,7 +31,7 @@ const backdrop = createBackdrop(`
   <rect y="340" width="480" height="580" fill="url(#lake)"/>
   <path d="M0 334H480v16q-110 12-240 6T0 354z" fill="#FBE6B4"/><path d="M0 332H480v10q-110 12-240 6T0 346z" fill="#72CB68"/>
   ${[24, 72, 214, 250, 390, 446].map((x, index) => drawScenery(index % 2 ? 'evergreen-tree' : 'deciduous-tree', x, 343, 52 - (index % 3) * 7)).join('')}
-  ${drawRepeated(46, (index) => `<path d="M${(index * 149) % 470} ${378 + ((index * 83) % 420)}q6 5 12 0q6 5 12 0" fill="none" stroke="#fff" stroke-width="2" opacity=".3"/>`)}
+  ${drawRepeated(38, (index) => `<path d="M${(index * 149) % 470} ${378 + ((index * 83) % 420)}q6 5 12 0q6 5 12 0" fill="none" stroke="#fff" stroke-width="2" opacity=".3"/>`)}
   <g opacity=".22">${drawScenery('fish', 150, 690, 34)}${drawScenery('fish', 346, 640, 28)}</g>
   ${drawLilyPad(30, 560, 1.2)}${drawLilyPad(52, 690, 1)}${drawLilyPad(448, 610, 1.3)}${drawLilyPad(424, 740, 1)}${drawLilyPad(456, 480, 0.8)}
   ${drawScenery('frog', 448, 612, 28)}${drawScenery('lotus', 28, 562, 30)}${drawScenery('lotus', 420, 742, 24)}
@@ -47,7 +47,7 @@ const bridge = createSvg(
   ${drawRepeated(17, (index) => `<path d="M${index * 35 - 10} 7q17.5 12 35 0" fill="none" stroke="#FFF6DD" stroke-width="2"/>`)}
   <rect x="-2" y="23" width="544" height="12" fill="#E2AC69" stroke="#7A4A20" stroke-width="1.5"/>
   ${drawRepeated(10, (index) => `<circle cx="${112.5 + index * 35}" cy="30" r="7.5" fill="#C2413F"/>${drawScenery('star', 112.5 + index * 35, 35.4, 13)}`)}`,
-  1.7,
+  2,
 );
 
 export const area: ArtArea = { drawings: { backdrop, bridge, ...pieceDrawings } };
