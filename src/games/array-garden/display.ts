@@ -1,4 +1,5 @@
 import type { SceneProps } from '../types';
+import { matchesBed } from './judge';
 import { countPlants, formatBed, formatProduct, formatSum, type ArraysData, type ArraysMove } from './model';
 
 export type DisplayState = Pick<SceneProps<ArraysData, ArraysMove>, 'item' | 'move' | 'phase' | 'focus'>;
@@ -28,6 +29,9 @@ export function formatSignText(state: DisplayState): string {
   const { bed, addends, isSumClosed, digits } = move;
   if (task === 'write-sum') return `${addends.join(' + ')}${isSumClosed ? ` = ${digits || '?'}` : ''}`;
   if (countPlants(bed) === 0) return digits;
+  // A wrong bed can still have a true equation, which must not appear beside the sign's cross.
+  if (phase === 'wrong' && !matchesBed(item.data, bed)) return formatBed(bed);
+  if (phase === 'wrong' && Number(digits) > countPlants(bed)) return `${digits} ${item.data.crop}: too many`;
   if (task === 'arrange' && !isHarvested(state)) return formatBed(bed);
 
   const showsSum =

@@ -6,7 +6,7 @@ function transposeBed({ rowCount, columnCount }: Bed): Bed {
   return { rowCount: columnCount, columnCount: rowCount };
 }
 
-function matchesBed({ task, bed, isOrientationFixed }: ArraysData, candidate: Bed): boolean {
+export function matchesBed({ task, bed, isOrientationFixed }: ArraysData, candidate: Bed): boolean {
   if (isOrientationFixed) return isSameBed(bed, candidate);
   if (task === 'arrange') return countPlants(bed) === countPlants(candidate);
   return isSameBed(bed, candidate) || isSameBed(transposeBed(bed), candidate);

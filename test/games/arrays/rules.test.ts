@@ -59,6 +59,11 @@ describe('display', () => {
     expect(getRowMarker(createState(createRowsItem, { digits: '7' }, 'wrong'), 2)).toBe(4);
   });
 
+  test('a wrong bed is described instead of written as an equation', () => {
+    const state = createState(createFromTotalItem, { bed: { rowCount: 3, columnCount: 3 } }, 'wrong');
+    expect(formatSignText(state)).toBe('3 rows of 3');
+  });
+
   test('an arranged bed hides its total until it is committed', () => {
     expect(formatSignText(createState(createFromTotalItem, {}))).toBe('3 rows of 4');
   });

@@ -60,7 +60,7 @@ const fence = createSvg(
       <path d="M0 0V54" stroke="#3E9E45" stroke-width="3"/><path d="M0 34q-12 0-12-10q11 0 12 10q1-10 12-10q0 10-12 10" fill="#72CF55"/>
       <ellipse rx="5" ry="7" fill="${index % 2 ? '#FF8FC2' : '#FFD02E'}"/><path d="M-6-2L0 3L6-2Q7 8 0 8T-6-2z" fill="#72CF55"/></g>`,
   )}`,
-  1.8,
+  2,
 );
 
 const basket = createSvg(

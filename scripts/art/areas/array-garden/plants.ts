@@ -10,7 +10,7 @@ function createStrip(plant: string, ...cropColors: string[]): string {
     260,
     48,
     `${defineGradient('leaf', '#B4F26B', '#4DBB45')}${defineGradient('crop', ...cropColors)}${cells}`,
-    2.1,
+    2,
   );
 }
 
