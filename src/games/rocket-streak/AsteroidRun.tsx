@@ -15,14 +15,12 @@ import {
   MESSAGE_CLEARANCE,
   SCENE_WIDTH,
 } from '../kit/geometry';
-import { SCENE_KEYPAD_HEIGHT, SceneKeypad } from '../kit/SceneKeypad';
+import { SceneKeypad } from '../kit/SceneKeypad';
 import { SceneText } from '../kit/SceneText';
-import { useSceneLayout } from '../kit/Stage';
 import { Tween } from '../kit/Tween';
 import { useSoundEffect } from '../kit/useSoundEffect';
-import type { SceneProps } from '../types';
-import type { TimesTablesData, TimesTablesMove } from './model';
-import { Rocket, ROCKET_HEIGHT } from './Rocket';
+import type { RunProps } from './model';
+import { Rocket } from './Rocket';
 import { StarChart } from './StarChart';
 import { RUSH_DURATION_MS, useApproachStyle } from './useApproach';
 
@@ -71,13 +69,12 @@ export function AsteroidRun({
   itemIndex,
   move,
   phase,
+  noseY,
   streakCount,
   onChange,
   onCommit,
-}: SceneProps<TimesTablesData, TimesTablesMove> & { streakCount: number }): ReactNode {
-  const { sceneHeight } = useSceneLayout();
+}: RunProps): ReactNode {
   const playEffect = useSoundEffect();
-  const noseY = sceneHeight - SCENE_KEYPAD_HEIGHT - ROCKET_HEIGHT;
   const hasFired = phase === 'right' || phase === 'wrong';
   const approachStyle = useApproachStyle(
     noseY - ASTEROID_FRAME.y - ASTEROID_FRAME.height + 14,

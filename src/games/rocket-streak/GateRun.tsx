@@ -18,8 +18,7 @@ import { useSceneLayout } from '../kit/Stage';
 import { TapTarget } from '../kit/TapTarget';
 import { Tween } from '../kit/Tween';
 import { useSoundEffect } from '../kit/useSoundEffect';
-import type { SceneProps } from '../types';
-import { GATE_COUNT, type TimesTablesData, type TimesTablesMove } from './model';
+import { GATE_COUNT, type RunProps } from './model';
 import { Rocket, ROCKET_HEIGHT } from './Rocket';
 import { StarChart } from './StarChart';
 import { RUSH_DURATION_MS, useApproachStyle } from './useApproach';
@@ -27,7 +26,6 @@ import { RUSH_DURATION_MS, useApproachStyle } from './useApproach';
 const LANE_WIDTH = SCENE_WIDTH / GATE_COUNT;
 const GATE_SIZE = { width: LANE_WIDTH, height: LANE_WIDTH };
 const GATE_ROW_FRAME = { x: 0, y: MESSAGE_CLEARANCE - 4, width: SCENE_WIDTH, height: LANE_WIDTH };
-const DASHBOARD_HEIGHT = 96;
 /** After a right answer the rocket climbs, and the gates fall behind it. */
 const FLY_THROUGH = { noseY: 50, gateOffset: 104 };
 
@@ -37,10 +35,11 @@ export function GateRun({
   itemIndex,
   move,
   phase,
+  noseY,
   streakCount,
   onChange,
   onCommit,
-}: SceneProps<TimesTablesData, TimesTablesMove> & { streakCount: number }): ReactNode {
+}: RunProps): ReactNode {
   const { sceneHeight } = useSceneLayout();
   const playEffect = useSoundEffect();
   const { gates, chart } = item.data;
@@ -48,7 +47,6 @@ export function GateRun({
   const isSteered = laneIndex >= 0;
   const isJudged = phase === 'right' || phase === 'wrong';
   const noseX = isSteered ? (laneIndex + 0.5) * LANE_WIDTH : SCENE_WIDTH / 2;
-  const noseY = sceneHeight - DASHBOARD_HEIGHT - ROCKET_HEIGHT;
   const laneFrame = { y: MESSAGE_CLEARANCE, width: LANE_WIDTH, height: noseY - MESSAGE_CLEARANCE };
   const approachStyle = useApproachStyle(laneFrame.height - LANE_WIDTH + 24, isJudged);
 
@@ -130,10 +128,11 @@ export function GateRun({
         onPress={() => onCommit(move)}
       />
       <GuideHand
-        controlId={isSteered ? 'rocket-streak/boost' : 'rocket-streak/steer'}
-        from={isSteered ? { x: 236, y: sceneHeight - 48 } : { x: 130, y: noseY + 90 }}
-        to={isSteered ? undefined : { x: 230, y: noseY + 90 }}
+        controlId="rocket-streak/steer"
+        from={{ x: 130, y: noseY + 90 }}
+        to={{ x: 230, y: noseY + 90 }}
       />
+      {isSteered && <GuideHand controlId="rocket-streak/boost" from={{ x: 236, y: sceneHeight - 48 }} />}
     </>
   );
 }

@@ -1,18 +1,22 @@
 import { useState, type ReactNode } from 'react';
 import { backdrop } from '../../assets/art/rocket-streak';
 import { MESSAGE_CLEARANCE } from '../kit/geometry';
+import { SCENE_KEYPAD_HEIGHT } from '../kit/SceneKeypad';
 import { useSceneLayout } from '../kit/Stage';
 import type { GameView, SceneProps } from '../types';
 import { AsteroidRun } from './AsteroidRun';
 import { FlightLog } from './FlightLog';
 import { GateRun } from './GateRun';
 import type { TimesTablesData, TimesTablesMove } from './model';
+import { ROCKET_HEIGHT } from './Rocket';
 import { StarChart } from './StarChart';
 import { Starfield } from './Starfield';
 import { useArrival } from './useApproach';
 
 /** From this level on, every fact is recalled and keyed in rather than recognized on a gate. */
 const FIRST_KEYED_LEVEL = 4;
+/** Height of the Boost button's row. */
+const DASHBOARD_HEIGHT = 96;
 
 function Scene(props: SceneProps<TimesTablesData, TimesTablesMove>): ReactNode {
   const { item, itemIndex, move, phase, focus, solvedCount, onCommit } = props;
@@ -27,15 +31,17 @@ function Scene(props: SceneProps<TimesTablesData, TimesTablesMove>): ReactNode {
   // The timer stays at its last value during a second try, which therefore never commits by itself.
   useArrival(phase === 'asking' && isFirstTry && move.digits !== '', () => onCommit(move));
 
-  const Run = item.level >= FIRST_KEYED_LEVEL ? AsteroidRun : GateRun;
+  const isKeyed = item.level >= FIRST_KEYED_LEVEL;
+  const Run = isKeyed ? AsteroidRun : GateRun;
+  const noseY = sceneHeight - (isKeyed ? SCENE_KEYPAD_HEIGHT : DASHBOARD_HEIGHT) - ROCKET_HEIGHT;
   return (
     <>
       <Starfield streakCount={streakCount} />
       <FlightLog solvedCount={solvedCount} streakCount={streakCount} />
-      <Run {...props} streakCount={streakCount} />
+      <Run {...props} noseY={noseY} streakCount={streakCount} />
       {focus !== undefined && (
         <StarChart
-          frame={{ x: 16, y: MESSAGE_CLEARANCE, width: 328, height: sceneHeight - 312 }}
+          frame={{ x: 8, y: MESSAGE_CLEARANCE, width: 344, height: noseY - MESSAGE_CLEARANCE }}
           litRowCount={Number(focus)}
           {...item.data.chart}
         />

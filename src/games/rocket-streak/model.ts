@@ -1,3 +1,5 @@
+import type { SceneProps } from '../types';
+
 /** Two factors, in the order asked. */
 export type Fact = [number, number];
 
@@ -12,6 +14,14 @@ export interface TimesTablesData {
 export interface TimesTablesMove {
   /** The number on the chosen gate, or the keyed digits. Empty until the child acts. */
   digits: string;
+}
+
+/** The props of both ways to answer: steering through gates, and firing at an asteroid. */
+export interface RunProps extends SceneProps<TimesTablesData, TimesTablesMove> {
+  /** The y of the rocket's nose at rest. */
+  noseY: number;
+  /** Consecutive items answered correctly on the first try. */
+  streakCount: number;
 }
 
 export const GATE_COUNT = 4;

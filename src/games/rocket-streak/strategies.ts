@@ -17,7 +17,7 @@ function formatRows(rowCount: number, columnCount: number): string {
 
 function createIdentityStrategy(columnCount: number): Strategy {
   return {
-    hint: 'Times one means just one row. How many stars are in that row?',
+    hint: 'Times one means just one row. How many are in that one row?',
     chart: { rowCount: 1, columnCount },
     steps: [{ text: `There is nothing to add. Times 1 keeps ${columnCount} the same.`, litRowCount: 1 }],
   };
