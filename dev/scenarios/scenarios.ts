@@ -2,6 +2,8 @@ import type { PetId } from '../../src/data/pets';
 import { SKILL_IDS } from '../../src/data/skills';
 import { createRandom } from '../../src/engine/random';
 import { practiceDaily, type PracticeHabit } from './dailyPractice';
+import { furnishHome } from './livedInHome';
+import { playRecentSlips } from './recentSlips';
 import { DAY_MS, repeatAnswer, SimulatedChild } from './simulatedChild';
 
 export interface ScenarioOptions {
@@ -24,6 +26,8 @@ function createAllOpen({ level }: ScenarioOptions): SimulatedChild[] {
 function createRegularPlayer(nickname: string, petId: PetId, habit: PracticeHabit): SimulatedChild {
   const child = new SimulatedChild(nickname, petId, Date.now() - habit.dayCount * DAY_MS);
   practiceDaily(child, habit, createRandom(habit.accuracyPercent));
+  playRecentSlips(child);
+  furnishHome(child);
   return child;
 }
 
