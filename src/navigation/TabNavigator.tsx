@@ -9,6 +9,7 @@ import { fonts, useTheme } from '../styles/theme';
 const Tab = createBottomTabNavigator<TabParams>();
 
 const VideosScreen = lazy(() => import('../screens/videos/VideosScreen'));
+const PetHomeScreen = lazy(() => import('../screens/pet-home/PetHomeScreen'));
 
 const TAB_BAR_HEIGHT = 66;
 
@@ -47,6 +48,7 @@ export function TabNavigator(): ReactNode {
         component={VideosScreen}
         options={createTabOptions('Videos', 'play-circle')}
       />
+      <Tab.Screen name="PetHome" component={PetHomeScreen} options={createTabOptions('Pet Home', 'paw')} />
     </Tab.Navigator>
   );
 }

@@ -1,9 +1,19 @@
 import type { PetId, PetMood } from '../../../../src/data/pets';
-import { drawMirrored } from '../../svg';
+import { createSvg, drawMirrored } from '../../svg';
 import { SPECIES } from './species';
 
 // Every pet shares this 200 × 240 rig, so one outfit drawing fits all of them.
 export const TORSO_PATH = 'M76 146C64 164 60 186 64 202c4 16 20 20 36 20s32-4 36-20c4-16 0-38-12-56z';
+
+/** The left arm is a vertical bar centered on x 72.5, from y `top`, which `transform` rotates into the pose. */
+export interface ArmPose {
+  top: number;
+  length: number;
+  transform: string;
+}
+
+export const RESTING_ARM: ArmPose = { top: 152, length: 48, transform: 'rotate(32 73 160)' };
+export const RAISED_ARM: ArmPose = { top: 160, length: 56, transform: 'rotate(116 73 168)' };
 
 const FEATURE_COLOR = '#33264A';
 
@@ -38,16 +48,24 @@ function drawWithCoat(petId: PetId, body: string): string {
     </radialGradient><g fill="url(#${petId})" stroke="${outline}" stroke-width="2.4">${body}</g>`;
 }
 
+export function drawLimbs({ top, length, transform }: ArmPose): string {
+  const arm = `<rect x="62" y="${top}" width="21" height="${length}" rx="10.5" transform="${transform}"/>`;
+  const foot = '<ellipse cx="79" cy="221" rx="18" ry="12"/><path d="M73 226v5M82 227v5" stroke-width="1.8"/>';
+  return drawMirrored(100, arm + foot);
+}
+
+/** Lays out 200 × 240 `cells` in one row. */
+export function createSpriteSheet(cells: string[]): string {
+  const row = cells.map((cell, index) => `<g transform="translate(${index * 200} 0)">${cell}</g>`);
+  return createSvg(cells.length * 200, 240, row.join(''), 2.2);
+}
+
 export function drawPetBody(petId: PetId, areArmsRaised: boolean): string {
   const { tail, belly, limbs } = SPECIES[petId];
   const limbFill = limbs ? `fill="${limbs}"` : '';
-  const arm = areArmsRaised
-    ? `<rect x="62" y="160" width="21" height="56" rx="10.5" transform="rotate(116 73 168)" ${limbFill}/>`
-    : `<rect x="62" y="152" width="21" height="48" rx="10.5" transform="rotate(32 73 160)" ${limbFill}/>`;
-  const foot = `<ellipse cx="79" cy="221" rx="18" ry="12" ${limbFill}/><path d="M73 226v5M82 227v5" stroke-width="1.8"/>`;
   return drawWithCoat(
     petId,
-    `${tail}${drawMirrored(100, arm + foot)}<path d="${TORSO_PATH}"/>
+    `${tail}<g ${limbFill}>${drawLimbs(areArmsRaised ? RAISED_ARM : RESTING_ARM)}</g><path d="${TORSO_PATH}"/>
     <ellipse cx="100" cy="191" rx="22" ry="24" fill="${belly}" stroke="none"/>
     <path d="M73 152q27 20 54 0z" fill="#000" opacity=".12" stroke="none"/>`,
   );
