@@ -3,7 +3,7 @@ import { SKILLS } from './skills';
 // Columns: id, name, goal, target. An id is stored in Profile.badgeIds and names the badge's art, so it never changes.
 const BADGE_ROWS = [
   ['firstSteps', 'First Steps', 'Try 10 questions in the island games.', 10],
-  ['bullseye', 'Bullseye', 'Win a gem with 10 out of 10.', 1],
+  ['bullseye', 'Bullseye', 'Get all 10 right and win a gem.', 1],
   ['bounceBack', 'Bounce Back', 'After 2 tricky ones, get 3 right in a row.', 1],
   ['risingStar', 'Rising Star', 'Win 3 stars in a skill.', 1],
   ['mathMagician', 'Math Magician', 'Get 10 right in one Speed Trick practice.', 10],

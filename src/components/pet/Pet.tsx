@@ -11,7 +11,7 @@ import { getHatStyle } from './hatLayout';
 /** Height ÷ width. */
 export const PET_ASPECT_RATIO = 1.2;
 
-const BODY_CELL_COUNT = 2;
+export const BODY_CELL_COUNT = 2;
 const CELL_COUNT = BODY_CELL_COUNT + PET_MOODS.length;
 const SPRITE_SHEETS: Record<PetId, number> = spriteSheets;
 // Keyed by string: sync can deliver an item from a newer app version, which is then not drawn.
@@ -26,7 +26,7 @@ interface SpriteCellProps {
 }
 
 // All moods share one image, so a mood change never waits for a decode.
-function SpriteCell({ sheet, cellCount, cellIndex, width }: SpriteCellProps): ReactNode {
+export function SpriteCell({ sheet, cellCount, cellIndex, width }: SpriteCellProps): ReactNode {
   const sheetStyle = {
     width: width * cellCount,
     height: width * PET_ASPECT_RATIO,

@@ -1,15 +1,23 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { fixtures } from '../../assets/art/pet-home';
 import { AnimatedView } from '../../components/AnimatedView';
-import { CurrencyPill } from '../../components/CurrencyPill';
 import { Picture } from '../../components/Picture';
 import { getPetAppearance } from '../../engine/explorer';
 import type { Explorer } from '../../engine/model';
-import { radii, spacing } from '../../styles/theme';
+import { radii } from '../../styles/theme';
+import { BalanceBar } from './BalanceBar';
 import { Furniture } from './Furniture';
 import { getRoomPicture } from './pictures';
-import { BACKDROP_FRAME, FURNITURE_SPOTS, getFrameStyle, ROOM_HEIGHT, ROOM_WIDTH } from './roomLayout';
+import {
+  BACKDROP_FRAME,
+  FIXTURES_FRAME,
+  FURNITURE_SPOTS,
+  getFrameStyle,
+  ROOM_HEIGHT,
+  ROOM_WIDTH,
+} from './roomLayout';
 import { RoomPet } from './RoomPet';
 import { SpeechBubble } from './SpeechBubble';
 import type { PetReaction } from './usePetReaction';
@@ -37,6 +45,7 @@ export function Room({ explorer, reaction, isNapping, onPetPress }: RoomProps): 
     <View style={[styles.viewport, { height: insets.top + visibleHeight, maxWidth: backdropStyle.width }]}>
       <View style={{ width: ROOM_WIDTH * scale, height: ROOM_HEIGHT * scale }}>
         <Picture source={getRoomPicture(ownership)} contentFit="fill" style={backdropStyle} />
+        <Picture source={fixtures} style={getFrameStyle(FIXTURES_FRAME, scale)} />
         {FURNITURE_SPOTS.filter(({ itemId }) => ownership[itemId]?.equipped).map((spot) => (
           <Furniture key={spot.itemId} spot={spot} scale={scale} />
         ))}
@@ -50,10 +59,7 @@ export function Room({ explorer, reaction, isNapping, onPetPress }: RoomProps): 
         />
         {message !== undefined && <SpeechBubble key={message} message={message} scale={scale} />}
       </View>
-      <View style={[styles.balanceBar, { top: insets.top + 4 }]}>
-        <CurrencyPill currency="coin" amount={profile.coins} />
-        <CurrencyPill currency="gem" amount={profile.gems} />
-      </View>
+      <BalanceBar profile={profile} />
     </View>
   );
 }
@@ -69,11 +75,4 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: radii.large,
   },
   napOverlay: { backgroundColor: 'rgba(24, 20, 80, 0.55)', pointerEvents: 'none' },
-  balanceBar: {
-    position: 'absolute',
-    left: spacing.small,
-    right: spacing.small,
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-  },
 });

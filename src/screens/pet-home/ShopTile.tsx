@@ -2,14 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
-import { Picture } from '../../components/Picture';
 import { Touchable } from '../../components/Touchable';
 import type { ShopItem } from '../../data/shop';
 import type { Explorer } from '../../engine/model';
 import { getShortfall } from '../../engine/shop';
 import { formatCount } from '../../engine/words';
 import { spacing, useTheme } from '../../styles/theme';
-import { ITEM_THUMBNAILS } from './pictures';
+import { ItemPicture } from './ItemPicture';
 import { Price } from './Price';
 import { ProgressMeter } from './ProgressMeter';
 import { SECTIONS } from './sections';
@@ -30,13 +29,7 @@ export function ShopTile({ item, explorer, onTryOn, onToggle }: ShopTileProps): 
   const tileProps = {
     title: item.name,
     color: SECTIONS[item.category].color,
-    art: (
-      <Picture
-        source={ITEM_THUMBNAILS[item.id]}
-        size={TILE_ART_SIZE}
-        style={thumbnailStyles[item.category]}
-      />
-    ),
+    art: <ItemPicture item={item} size={TILE_ART_SIZE} />,
   };
 
   if (owned) {
@@ -89,13 +82,6 @@ export function ShopTile({ item, explorer, onTryOn, onToggle }: ShopTileProps): 
     </Tile>
   );
 }
-
-const thumbnailStyles = StyleSheet.create({
-  hat: { transform: [{ scale: 1.05 }] },
-  outfit: { transform: [{ scale: 1.1 }] },
-  wallpaper: { borderRadius: TILE_ART_SIZE / 2 },
-  furniture: { transform: [{ scale: 0.8 }] },
-});
 
 const styles = StyleSheet.create({
   ownedLabel: { lineHeight: 25 },

@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { palette, radii, shadows, spacing } from '../../styles/theme';
 
 /** Room units from the bottom of the room to the top of the tallest hat. */
-const BOTTOM_OFFSET = 168;
+const BOTTOM_OFFSET = 160;
 
 export function SpeechBubble({ message, scale }: { message: string; scale: number }): ReactNode {
   return (

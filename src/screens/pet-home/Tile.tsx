@@ -86,6 +86,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.pill,
   },
-  faded: { opacity: 0.5 },
+  faded: { opacity: 0.6 },
   checkmark: { position: 'absolute', top: 2, right: 2 },
 });

@@ -10,7 +10,7 @@ import type { ShopItem } from '../../data/shop';
 import type { Explorer } from '../../engine/model';
 import { getShortfall } from '../../engine/shop';
 import { spacing, touchSizes } from '../../styles/theme';
-import { ITEM_THUMBNAILS } from './pictures';
+import { ItemPicture } from './ItemPicture';
 import { Price } from './Price';
 
 const CONFIRMATION_MS = 2600;
@@ -31,7 +31,7 @@ function PurchaseConfirmation({ item, onClose }: Pick<TryOnBarProps, 'item' | 'o
   }, []);
   return (
     <AnimatedView animation="popIn" style={styles.bar}>
-      <Picture source={ITEM_THUMBNAILS[item.id]} size={52} />
+      <ItemPicture item={item} size={52} />
       <AppText variant="title">It’s yours!</AppText>
       <Picture source={sparkles} size={36} />
     </AnimatedView>

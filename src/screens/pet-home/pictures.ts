@@ -1,7 +1,6 @@
 import * as badges from '../../assets/art/badges';
 import { coin, gem } from '../../assets/art/common';
 import * as furniture from '../../assets/art/furniture';
-import * as thumbnails from '../../assets/art/thumbnails';
 import * as wallpapers from '../../assets/art/wallpapers';
 import type { BadgeId } from '../../data/badges';
 import type { Currency, ShopItemId } from '../../data/shop';
@@ -10,7 +9,6 @@ import type { Explorer } from '../../engine/model';
 export const BADGE_PICTURES: Record<BadgeId, number> = badges;
 export const CURRENCY_PICTURES: Record<Currency, number> = { coin, gem };
 export const FURNITURE_PICTURES: Record<ShopItemId<'furniture'>, number> = furniture;
-export const ITEM_THUMBNAILS: Record<ShopItemId, number> = { ...furniture, ...thumbnails };
 
 const ROOM_PICTURES: Record<string, number> = wallpapers;
 

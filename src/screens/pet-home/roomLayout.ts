@@ -9,6 +9,7 @@ export type Frame = readonly [left: number, top: number, width: number, height: 
 
 /** The room's picture extends past the room, to fill wide screens and the area under the status bar. */
 export const BACKDROP_FRAME: Frame = [-90, -150, 540, 420];
+export const FIXTURES_FRAME: Frame = [0, 58, 360, 80];
 
 export interface FurnitureSpot {
   itemId: ShopItemId<'furniture'>;
@@ -45,7 +46,7 @@ interface FrameStyle {
   height: number;
 }
 
-/** `scale` is dp per room unit. */
+/** `scale` is dp per unit of the frame. */
 export function getFrameStyle([left, top, width, height]: Frame, scale: number): FrameStyle {
   return {
     position: 'absolute',

@@ -5,6 +5,6 @@ import { OUTFITS } from './outfits';
 
 export const area: ArtArea = {
   drawings: mapDrawings(OUTFITS, (drawOutfit) =>
-    createSpriteSheet([drawOutfit(RESTING_ARM), drawOutfit(RAISED_ARM)]),
+    createSpriteSheet([drawOutfit(RESTING_ARM), drawOutfit(RAISED_ARM)], 1.85),
   ),
 };

@@ -1,5 +1,6 @@
 import { drawShape, drawStar, drawStroke } from '../../shapes';
 import { createSvg, drawRepeated, type ArtArea } from '../../svg';
+import { FIXTURES } from './fixtures';
 
 const blanket = drawShape(
   'M8 44C6 14 24 4 42 6Q75 18 108 6C126 4 144 14 142 44z',
@@ -18,6 +19,9 @@ const basket = drawShape(
 );
 
 export const area: ArtArea = {
-  drawings: { napBasket: createSvg(150, 70, blanket + basket) },
+  drawings: {
+    napBasket: createSvg(150, 70, blanket + basket),
+    fixtures: createSvg(360, 80, `<g transform="translate(0 -58)">${FIXTURES}</g>`),
+  },
   emoji: { heart: '1f496' },
 };

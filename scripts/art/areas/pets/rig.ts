@@ -55,9 +55,9 @@ export function drawLimbs({ top, length, transform }: ArmPose): string {
 }
 
 /** Lays out 200 × 240 `cells` in one row. */
-export function createSpriteSheet(cells: string[]): string {
+export function createSpriteSheet(cells: string[], pixelsPerUnit = 2.2): string {
   const row = cells.map((cell, index) => `<g transform="translate(${index * 200} 0)">${cell}</g>`);
-  return createSvg(cells.length * 200, 240, row.join(''), 2.2);
+  return createSvg(cells.length * 200, 240, row.join(''), pixelsPerUnit);
 }
 
 export function drawPetBody(petId: PetId, areArmsRaised: boolean): string {

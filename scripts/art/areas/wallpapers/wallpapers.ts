@@ -5,8 +5,7 @@ import { drawCloud, drawRepeated, drawScenery } from '../../svg';
 export interface Wallpaper {
   /** Top and bottom of the wall's gradient. */
   wallColors: [string, string];
-  /** The roof and the curtains. */
-  trimColor: string;
+  roofColor: string;
   floorColor: string;
   /** Covers x −90 to 450 and y 40 to 190, in room units. */
   mural: string;
@@ -37,7 +36,7 @@ const RAINBOW_COLORS = ['#FF8A8A', '#FFB86B', '#FFE680', '#8FE39A', '#7FC4FF', '
 
 export const PLAIN_WALLPAPER: Wallpaper = {
   wallColors: ['#FFF3D9', '#FFE5BC'],
-  trimColor: '#2CC2D6',
+  roofColor: '#2CC2D6',
   floorColor: '#E8B67C',
   mural: drawStripes('#FFFFFF55'),
 };
@@ -45,7 +44,7 @@ export const PLAIN_WALLPAPER: Wallpaper = {
 export const WALLPAPERS: Record<ShopItemId<'wallpaper'>, Wallpaper> = {
   polkaDots: {
     wallColors: ['#CFF7E6', '#A9EBD2'],
-    trimColor: '#FF8F7A',
+    roofColor: '#FF8F7A',
     floorColor: '#F0CB98',
     mural: drawPattern(
       44,
@@ -54,7 +53,7 @@ export const WALLPAPERS: Record<ShopItemId<'wallpaper'>, Wallpaper> = {
   },
   candy: {
     wallColors: ['#FFD3E6', '#FFBBD9'],
-    trimColor: '#F767A8',
+    roofColor: '#F767A8',
     floorColor: '#B97D5A',
     mural:
       drawStripes('#FFFFFF99') +
@@ -66,7 +65,7 @@ export const WALLPAPERS: Record<ShopItemId<'wallpaper'>, Wallpaper> = {
   },
   rainbow: {
     wallColors: ['#A8E0FF', '#E6F7FF'],
-    trimColor: '#A98BFF',
+    roofColor: '#A98BFF',
     floorColor: '#F6D9A8',
     mural:
       RAINBOW_COLORS.map(
@@ -81,7 +80,7 @@ export const WALLPAPERS: Record<ShopItemId<'wallpaper'>, Wallpaper> = {
   },
   jungle: {
     wallColors: ['#DDF7B8', '#A5E39A'],
-    trimColor: '#3FAE62',
+    roofColor: '#3FAE62',
     floorColor: '#C99559',
     mural:
       drawHills(146, '#8AD68A') +
@@ -95,7 +94,7 @@ export const WALLPAPERS: Record<ShopItemId<'wallpaper'>, Wallpaper> = {
   },
   ocean: {
     wallColors: ['#8FE6F5', '#35A7E0'],
-    trimColor: '#2B7FD9',
+    roofColor: '#2B7FD9',
     floorColor: '#F7DFA5',
     mural:
       drawPattern(
@@ -115,20 +114,20 @@ export const WALLPAPERS: Record<ShopItemId<'wallpaper'>, Wallpaper> = {
   },
   snow: {
     wallColors: ['#9DBDF5', '#DCEBFF'],
-    trimColor: '#E8575F',
+    roofColor: '#E8575F',
     floorColor: '#CFE2F5',
     mural:
       drawPattern(36, (x, y, index) => drawDot(x + (index % 3) * 5, y, 1.5 + (index % 2), '#fff')) +
       drawHills(160, '#FFFFFF') +
-      [-60, -16, 22, 122, 244, 384, 426]
+      [-60, -16, 22, 132, 306, 384, 426]
         .map((x, index) => drawScenery('evergreen-tree', x, 176, 46 + (index % 2) * 16))
         .join('') +
-      drawScenery('snowman-without-snow', 306, 180, 60) +
+      drawScenery('snowman-without-snow', 232, 178, 60) +
       drawScenery('snowflake', 180, 94, 32),
   },
   castle: {
     wallColors: ['#CFC8E6', '#B3AAD3'],
-    trimColor: '#C93F63',
+    roofColor: '#C93F63',
     floorColor: '#A9794F',
     mural:
       drawPattern(
@@ -145,7 +144,7 @@ export const WALLPAPERS: Record<ShopItemId<'wallpaper'>, Wallpaper> = {
   },
   space: {
     wallColors: ['#262262', '#5A42A8'],
-    trimColor: '#6C63D9',
+    roofColor: '#6C63D9',
     floorColor: '#A9AFD1',
     mural:
       drawPattern(42, (x, y, index) =>
