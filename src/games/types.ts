@@ -91,6 +91,11 @@ export interface GameRules<Data, Move> {
   judgeMove(data: Data, move: Move): Verdict;
   /** The pieces at the start of the second try. Defaults to `createInitialMove(data)`. */
   createRetryMove?(data: Data, wrongMove: Move): Move;
+  /**
+   * Replaces the second try with the worked solution. The `solution` phase then opens on the wrong move and
+   * its hint, without a `focus`, and shows the first step on the child's tap.
+   */
+  skipsSecondTry?: boolean;
 }
 
 /** `presenting` and `asking` differ only in that input is closed during the first. */

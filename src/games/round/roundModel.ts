@@ -16,6 +16,7 @@ interface ItemState<Data, Move> {
   move: Move;
   phase: Phase;
   missCount: number;
+  /** −1 while the hint for a miss precedes the first step; see `GameRules.skipsSecondTry`. */
   stepIndex: number;
   message: Message | null;
   /** A hint or a miss stops the timer for the rest of the item. */
@@ -177,6 +178,7 @@ export function createRoundModel<Data, Move>(options: RoundOptions<Data, Move>):
       case 'right':
         return showNextItem();
       case 'wrong':
+        if (rules.skipsSecondTry) return setState({ phase: 'solution', stepIndex: -1 });
         return missCount === 1 ? startSecondTry(message) : showStep(0);
       case 'timed-out':
         return startSecondTry(createMessage({ text: item.hint }));
