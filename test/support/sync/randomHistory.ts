@@ -81,12 +81,17 @@ async function syncWithFault(history: History, device: TestDevice) {
     syncAgainBeforeReply: (send) => send().finally(() => device.runSync()),
   };
 
-  let remainingCount = random.pickInteger(0, 11);
+  // Most requests are reads, so half of the faults are aimed at cloud writes.
+  const targetsWrite = random.pickBoolean();
+  let remainingCount = random.pickInteger(0, targetsWrite ? 2 : 11);
   if (random.pickInteger(1, 5) === 1) {
     device.handleStorageWrite = () => remainingCount-- === 0 && killApp();
   } else {
     const injectFault = random.pickElement(Object.values(requestFaults));
-    device.handleRequest = ({ send }) => (remainingCount-- === 0 ? injectFault(send) : send());
+    device.handleRequest = ({ method, send }) => {
+      const isCandidate = !targetsWrite || method === 'writeDocuments';
+      return isCandidate && remainingCount-- === 0 ? injectFault(send) : send();
+    };
   }
   const outcome = await Promise.race([killed, device.runSync()]);
   device.clearFaults();
