@@ -4,6 +4,7 @@ import { createRandom } from '../../src/engine/random';
 import { practiceDaily, type PracticeHabit } from './dailyPractice';
 import { furnishHome } from './livedInHome';
 import { playRecentSlips } from './recentSlips';
+import { createSiblings } from './siblings';
 import { DAY_MS, repeatAnswer, SimulatedChild } from './simulatedChild';
 
 export interface ScenarioOptions {
@@ -37,6 +38,7 @@ export const SCENARIOS: Record<string, (options: ScenarioOptions) => SimulatedCh
   'first-launch': () => [],
   'new-explorer': () => [new SimulatedChild('Mo', 'fox', Date.now())],
   'all-open': createAllOpen,
+  siblings: createSiblings,
   'one-month': () => [
     createRegularPlayer('Mo', 'fox', { dayCount: 30, roundsPerDay: 6, accuracyPercent: 78 }),
   ],

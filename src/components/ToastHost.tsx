@@ -47,6 +47,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: palette.gold,
     boxShadow: shadows.raised,
+    pointerEvents: 'none',
   },
   text: { flex: 1 },
 });

@@ -39,6 +39,7 @@ export interface ItemContent<Data, Move> {
 
 export interface ItemRequest {
   random: Random;
+  level: number;
   /** True after a miss: generate from the easy end of the level's range. */
   isEasy: boolean;
   factResults: FactResults;

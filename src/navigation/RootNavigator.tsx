@@ -4,6 +4,7 @@ import { lazy, Suspense, useState, type ReactElement, type ReactNode } from 'rea
 import { GameBoundary } from '../screens/game/GameBoundary';
 import { SkillLaunchScreen } from '../screens/game/SkillLaunchScreen';
 import { CreateExplorerScreen } from '../screens/onboarding/CreateExplorerScreen';
+import { useBadgeAwards } from '../screens/pet-home/useBadgeAwards';
 import { ResultsScreen } from '../screens/results/ResultsScreen';
 import type { RootParams } from '../screens/routes';
 import { useAppSelector } from '../store/hooks';
@@ -16,6 +17,8 @@ const Stack = createNativeStackNavigator<RootParams>();
 
 const LessonScreen = lazy(() => import('../screens/game/LessonScreen'));
 const GameScreen = lazy(() => import('../screens/game/GameScreen'));
+const TrickLessonScreen = lazy(() => import('../screens/tricks/TrickLessonScreen'));
+const TrickPracticeScreen = lazy(() => import('../screens/tricks/TrickPracticeScreen'));
 const SwitchExplorerScreen = lazy(() => import('../screens/profiles/SwitchExplorerScreen'));
 const GrownUpsNavigator = lazy(() => import('./GrownUpsNavigator'));
 const VideoPlayerScreen = lazy(() => import('../screens/videos/VideoPlayerScreen'));
@@ -36,6 +39,7 @@ export function RootNavigator(): ReactNode {
   const hasExplorer = useAppSelector((state) => selectActiveExplorer(state) !== undefined);
   const [isVideoOpen, setIsVideoOpen] = useState(false);
   useAudioSettings(!isVideoOpen);
+  useBadgeAwards();
   const colors = { ...DefaultTheme.colors, primary, background: page, card, text, border };
   return (
     <NavigationContainer
@@ -57,6 +61,8 @@ export function RootNavigator(): ReactNode {
               <Stack.Screen name="Lesson" component={LessonScreen} />
               <Stack.Screen name="Game" component={GameScreen} />
               <Stack.Screen name="Results" component={ResultsScreen} />
+              <Stack.Screen name="TrickLesson" component={TrickLessonScreen} />
+              <Stack.Screen name="TrickPractice" component={TrickPracticeScreen} />
             </Stack.Group>
           </>
         ) : (

@@ -8,6 +8,7 @@ import { fonts, useTheme } from '../styles/theme';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
+const TricksScreen = lazy(() => import('../screens/tricks/TricksScreen'));
 const VideosScreen = lazy(() => import('../screens/videos/VideosScreen'));
 const PetHomeScreen = lazy(() => import('../screens/pet-home/PetHomeScreen'));
 
@@ -43,6 +44,11 @@ export function TabNavigator(): ReactNode {
       }}
     >
       <Tab.Screen name="Map" component={MapScreen} options={createTabOptions('Map', 'map')} />
+      <Tab.Screen
+        name="Tricks"
+        component={TricksScreen}
+        options={createTabOptions('Speed Tricks', 'flash')}
+      />
       <Tab.Screen
         name="Videos"
         component={VideosScreen}

@@ -13,8 +13,6 @@ import { StarChart } from './StarChart';
 import { Starfield } from './Starfield';
 import { useArrival } from './useApproach';
 
-/** From this level on, every fact is recalled and keyed in rather than recognized on a gate. */
-const FIRST_KEYED_LEVEL = 4;
 /** Height of the Boost button's row. */
 const DASHBOARD_HEIGHT = 96;
 
@@ -31,7 +29,7 @@ function Scene(props: SceneProps<TimesTablesData, TimesTablesMove>): ReactNode {
   // The timer stays at its last value during a second try, which therefore never commits by itself.
   useArrival(phase === 'asking' && isFirstTry && move.digits !== '', () => onCommit(move));
 
-  const isKeyed = item.level >= FIRST_KEYED_LEVEL;
+  const isKeyed = item.data.gates.length === 0;
   const Run = isKeyed ? AsteroidRun : GateRun;
   const noseY = sceneHeight - (isKeyed ? SCENE_KEYPAD_HEIGHT : DASHBOARD_HEIGHT) - ROCKET_HEIGHT;
   return (

@@ -1,3 +1,4 @@
+import { MAX_LEVEL } from '../../data/skills';
 import type { GameRules, ItemContent, ItemKind, Verdict } from '../types';
 import { ALL_TABLES, getFactKey, listNeighborProducts, pickFact, pickGates } from './facts';
 import type { Fact, TimesTablesData, TimesTablesMove } from './model';
@@ -41,6 +42,7 @@ function createGateKind(table: number, timeLimitSeconds: number): Kind {
     standards: STANDARDS,
     generate: (request) => {
       const fact = pickFact([table], request);
+      if (request.level === MAX_LEVEL) return createItem(fact, [], KEYED_TIME_LIMIT_SECONDS);
       const gates = pickGates(fact, request.random);
       return { ...createItem(fact, gates, timeLimitSeconds), choices: gates.map(String) };
     },

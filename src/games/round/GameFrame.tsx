@@ -11,6 +11,7 @@ interface GameFrameProps {
   spokenText: string;
   isInputOpen: boolean;
   topBar: ReactNode;
+  questionBadge?: ReactNode;
   /** Drawn over the scene, and interactive while input is closed. */
   overlay: ReactNode;
   children: ReactNode;
@@ -23,6 +24,7 @@ export function GameFrame({
   spokenText,
   isInputOpen,
   topBar,
+  questionBadge,
   overlay,
   children,
 }: GameFrameProps): ReactNode {
@@ -32,6 +34,7 @@ export function GameFrame({
       <View style={styles.topBar}>{topBar}</View>
       <View style={styles.question}>
         <QuestionCard text={question} spokenText={spokenText} height={questionHeight} />
+        {questionBadge}
       </View>
       <View style={styles.scene}>
         <View role="group" aria-label="Play area" aria-busy={!isInputOpen} style={styles.scene}>

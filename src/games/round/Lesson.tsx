@@ -16,7 +16,7 @@ import { GameFrame } from './GameFrame';
 import { MessageBubble } from './MessageBubble';
 import { createMessage } from './roundModel';
 
-interface LessonProps {
+export interface LessonProps {
   game: Game;
   title: string;
   level: number;

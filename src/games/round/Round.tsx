@@ -1,4 +1,4 @@
-import { useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { IconButton } from '../../components/IconButton';
 import { useNarration } from '../../components/useNarration';
 import type { PetAppearance } from '../../data/pets';
@@ -15,7 +15,9 @@ import { MessageBubble } from './MessageBubble';
 import { ProgressPill } from './ProgressPill';
 import { Purse } from './Purse';
 import { createRoundModel, type RoundOptions } from './roundModel';
+import { useRoundState } from './useRoundState';
 import { useRoundTimers } from './useRoundTimers';
+import { VerdictStamp } from './VerdictStamp';
 
 const TIME_SCALES: Record<Settings['timers'], number | null> = { standard: 1, relaxed: 2, off: null };
 
@@ -55,7 +57,7 @@ export function Round({
       getMonotonicTime: clock.getMonotonicTime,
     }),
   );
-  const state = useSyncExternalStore(model.subscribe, model.getState);
+  const state = useRoundState(model);
   const { item, itemIndex, phase, message, inputCount } = state;
   const [scratchpadItemIndex, setScratchpadItemIndex] = useState<number | null>(null);
   const isScratchpadOpen = scratchpadItemIndex === itemIndex;
@@ -125,6 +127,7 @@ export function Round({
           spokenText={phase === 'solution' ? narration.spoken : item.spoken}
           isInputOpen={phase === 'asking' && !isPaused}
           topBar={topBar}
+          questionBadge={<VerdictStamp model={model} />}
           overlay={overlay}
         >
           <view.Scene

@@ -67,7 +67,7 @@ export function createDealer<Data, Move>(rules: GameRules<Data, Move>, random: R
       lastEntry = drawEntry(level, isEasy ? missedEntry : null);
       missedEntry = null;
       const { kind, sourceLevel } = lastEntry;
-      const content = generateContent(kind, { random, isEasy, factResults });
+      const content = generateContent(kind, { random, level, isEasy, factResults });
       return {
         ...content,
         spoken: convertToSpeech(content.spoken ?? content.text),

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Dialog } from '../../components/Dialog';
 import { Pet } from '../../components/pet/Pet';
 import type { RoundSummary } from '../../engine/roundSummary';
@@ -24,7 +24,8 @@ export function SessionRound({ activity, onEnd, ...roundProps }: SessionRoundPro
   const navigation = useNavigation<RootNavigation>();
   const dispatch = useAppDispatch();
   const pet = usePetAppearance();
-  const coins = useAppSelector((state) => selectActiveExplorer(state)?.profile.coins);
+  // Deferred, so that a new coin does not re-render the round ahead of its verdict.
+  const coins = useDeferredValue(useAppSelector((state) => selectActiveExplorer(state)?.profile.coins));
   const seenControlIds = useAppSelector((state) => selectActiveExplorer(state)?.seenControlIds);
   const { timers } = useAppSelector(selectSettings);
   const isForeground = useIsForeground();

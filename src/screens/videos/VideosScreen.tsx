@@ -2,6 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Page } from '../../components/Page';
+import { useAppSelector } from '../../store/hooks';
+import { selectAccount } from '../../store/selectors';
 import { spacing } from '../../styles/theme';
 import type { TabScreenProps } from '../routes';
 import { SubjectTabs } from './SubjectTabs';
@@ -14,6 +16,7 @@ import { VideoTile } from './VideoTile';
 export default function VideosScreen({ navigation }: TabScreenProps<'Videos'>): ReactNode {
   const playlists = usePlaylists();
   const isOnline = useIsOnline();
+  const isSignedIn = useAppSelector(selectAccount) !== null;
   const [chosenSubject, setChosenSubject] = useState<string | null>(null);
   const subjects = [...new Set(playlists.map(({ subject }) => subject))];
   // A refresh can remove the chosen subject.
@@ -44,7 +47,7 @@ export default function VideosScreen({ navigation }: TabScreenProps<'Videos'>): 
                   video={video}
                   art={getTileArt(playlist.id, index)}
                   isOnline={isOnline}
-                  canLoadThumbnail={false}
+                  canLoadThumbnail={isSignedIn}
                   onPress={() => navigation.navigate('VideoPlayer', { videoId: video.id })}
                 />
               )}
