@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { palette, radii } from '../../styles/theme';
+import { Box } from './Box';
+import { createCenteredFrame, type Point } from './geometry';
+
+/** A tick or a cross on one part of a judged answer. */
+export function VerdictBadge({ center, isRight }: { center: Point; isRight: boolean }): ReactNode {
+  return (
+    <Box frame={createCenteredFrame(center, 34)} style={styles.badge}>
+      <Icon
+        name={isRight ? 'checkmark-circle' : 'close-circle'}
+        color={isRight ? palette.rightEdge : palette.wrong}
+        size={32}
+      />
+    </Box>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { zIndex: 2, borderRadius: radii.pill, backgroundColor: palette.white },
+});
