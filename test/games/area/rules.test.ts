@@ -1,0 +1,77 @@
+import { getCenter } from '../../../src/games/kit/geometry';
+import { getPolygonArea } from '../../../src/games/kit/polygon';
+import { formatRopesPath, formatTicksPath } from '../../../src/games/tile-pool/floorPaths';
+import {
+  getCellAtPoint,
+  getCellFrame,
+  getFloorLayout,
+  getFloorOutline,
+} from '../../../src/games/tile-pool/layout';
+import {
+  countSpareTiles,
+  EMPTY_MOVE,
+  listLaidTiles,
+  type AreaData,
+} from '../../../src/games/tile-pool/model';
+import { rules } from '../../../src/games/tile-pool/rules';
+import { createMove } from './spec';
+
+const order: AreaData = { task: 'order', marking: 'ticks', rowLengths: [5, 5, 5] };
+const design: AreaData = {
+  task: 'design',
+  targetArea: 12,
+  isRectangleRequired: true,
+  rowLengths: [6, 6, 6, 6],
+};
+
+describe('area judge', () => {
+  test.each([[[4, 4, 4]], [[3, 3, 3, 3]], [[6, 6]]])('accepts rows of %j as a rectangle of 12', (rows) => {
+    expect(rules.judgeMove(design, createMove(rows)).outcome).toBe('right');
+  });
+
+  test('does not take two separate pools for one', () => {
+    expect(rules.judgeMove(design, createMove([6, 0, 6])).outcome).toBe('incomplete');
+  });
+
+  test.each(['16', '12'])('names %s for a 3 by 5 floor as counting the edge', (digits) => {
+    expect(rules.judgeMove(order, { ...EMPTY_MOVE, digits })).toMatchObject({ slipId: 'counts-edge' });
+  });
+
+  test('does not take a count while the floor has a gap', () => {
+    expect(rules.judgeMove({ task: 'cover', rowLengths: [3, 3] }, createMove([3, 2], 6)).outcome).toBe(
+      'incomplete',
+    );
+  });
+});
+
+describe('area picture', () => {
+  test("an L shape's outline encloses its tile count", () => {
+    expect(getPolygonArea(getFloorOutline([2, 2, 5]))).toBe(9);
+  });
+
+  test("a floor's sides are in the ratio of its tile counts", () => {
+    const { width, height } = getFloorLayout(500, [7, 7, 7]);
+    expect(width / height).toBeCloseTo(7 / 3);
+  });
+
+  test('a touch on a drawn cell selects that cell', () => {
+    const layout = getFloorLayout(640, design.rowLengths);
+    expect(getCellAtPoint(layout, getCenter(getCellFrame(layout, { x: 5, y: 2 })))).toEqual({ x: 5, y: 2 });
+  });
+
+  test('a side of n tiles has n − 1 ticks', () => {
+    expect(formatTicksPath([5, 5, 5], 10).match(/M/g)).toHaveLength(4 + 2 + 4 + 2);
+  });
+
+  test('ropes are evenly spaced', () => {
+    expect(formatRopesPath({ width: 90, height: 60 }, 2, 3)).toBe('M0 30h90M30 0v60M60 0v60');
+  });
+
+  test('a short order lays only the ordered tiles', () => {
+    expect(listLaidTiles(order, { ...EMPTY_MOVE, digits: '8' }, true)).toHaveLength(8);
+  });
+
+  test('a large order leaves spare tiles', () => {
+    expect(countSpareTiles(order, { ...EMPTY_MOVE, digits: '18' })).toBe(3);
+  });
+});
