@@ -10,7 +10,9 @@ import { DENOMINATION_NAMES, isCoin, type Denomination } from '../kit/money/deno
 import { MoneyPiece } from '../kit/money/MoneyPiece';
 import { SceneText } from '../kit/SceneText';
 import { useSceneLayout } from '../kit/Stage';
-import { getDrawerFrame, getMatFrame, listCompartmentFrames } from './layout';
+import { getDrawerFrame, getCounterFrame, listCompartmentFrames, MAX_QUARTER_DIAMETER } from './layout';
+
+const BILL_HEIGHT = 51;
 
 interface CashDrawerProps {
   denominations: Denomination[];
@@ -25,6 +27,7 @@ export function CashDrawer({ denominations, isValueShown, onTake }: CashDrawerPr
   const drawerFrame = getDrawerFrame(sceneHeight);
   const frames = listCompartmentFrames(denominations, drawerFrame);
   const hasRoomForNames = denominations.every(isCoin);
+  const quarterDiameter = hasRoomForNames ? MAX_QUARTER_DIAMETER : 57;
   return (
     <>
       {denominations.map((denomination, index) => {
@@ -42,10 +45,15 @@ export function CashDrawer({ denominations, isValueShown, onTake }: CashDrawerPr
             <Draggable
               label={`Add a ${name}`}
               frame={frame}
+              style={hasRoomForNames && styles.aboveName}
               onTap={() => onTake(denomination)}
               onDrop={({ y }) => y > 0 && y < drawerFrame.y && onTake(denomination)}
             >
-              <MoneyPiece denomination={denomination} quarterDiameter={56} isValueShown={isValueShown} />
+              <MoneyPiece
+                denomination={denomination}
+                quarterDiameter={isCoin(denomination) ? quarterDiameter : BILL_HEIGHT}
+                isValueShown={isValueShown}
+              />
             </Draggable>
           </Fragment>
         );
@@ -53,19 +61,20 @@ export function CashDrawer({ denominations, isValueShown, onTake }: CashDrawerPr
       <GuideHand
         controlId="market-stall/add"
         from={getCenter(getElement(frames, -1))}
-        to={getCenter(getMatFrame(sceneHeight))}
+        to={getCenter(getCounterFrame(sceneHeight))}
       />
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  aboveName: { paddingBottom: 24 },
   compartment: {
     justifyContent: 'flex-end',
     paddingBottom: 6,
-    borderRadius: radii.small,
+    borderRadius: radii.medium,
     borderWidth: 2,
-    borderColor: '#D3944F',
-    backgroundColor: '#4F2C12',
+    borderColor: '#5CC4BE',
+    backgroundColor: '#0E3B40',
   },
 });

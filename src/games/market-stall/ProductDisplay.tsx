@@ -2,7 +2,6 @@ import { Fragment, type ReactNode } from 'react';
 import {
   banana,
   carrot,
-  crate,
   cupcake,
   hat,
   pear,
@@ -10,6 +9,7 @@ import {
   pineapple,
   plant,
   scarf,
+  shelf,
   teapot,
 } from '../../assets/art/market-stall';
 import { Picture } from '../../components/Picture';
@@ -18,14 +18,13 @@ import { PriceTag } from '../kit/money/PriceTag';
 import { useSceneState } from '../kit/SceneContext';
 import { useSceneLayout } from '../kit/Stage';
 import { Tween } from '../kit/Tween';
-import { getCounterTop, getFigureScale } from './layout';
+import { CUSTOMER_X, getCounterTop, getFigureScale, PRODUCT_X, SHELF_SIZE } from './layout';
 import type { Product, ProductName } from './model';
 
 const SOURCES: Record<ProductName, number> = {
   banana,
   pear,
   carrot,
-
   pineapple,
   watermelon,
   cupcake,
@@ -34,45 +33,52 @@ const SOURCES: Record<ProductName, number> = {
   plant,
   scarf,
 };
-const DISPLAY_CENTER_X = 168;
-const CRATE = { width: 78, height: 41 };
+const PAIR_LAYOUT = { firstX: 88, stride: 76, size: 68, fontSize: 22 };
+const SINGLE_LAYOUT = { firstX: PRODUCT_X, stride: 0, size: 88, fontSize: 26 };
 
-/** The products in their crates. A right answer sends them into the customer's arms. */
-export function ProductDisplay({
-  products,
-  isPriceShown,
-}: {
+interface ProductDisplayProps {
   products: Product[];
-  isPriceShown: boolean;
-}): ReactNode {
+  /** Replaces the price on the tag when the child is writing it. */
+  writtenPrice?: string;
+}
+
+/** The products on their shelf. A right answer sends them into the customer's arms. */
+export function ProductDisplay({ products, writtenPrice }: ProductDisplayProps): ReactNode {
   const { sceneHeight } = useSceneLayout();
   const isSold = useSceneState().phase === 'right';
-  const crateY = getCounterTop(sceneHeight) - CRATE.height / 2;
-  const size = 62 * getFigureScale(sceneHeight);
-  return products.map(({ name, priceCents }, index) => {
-    const crateCenter = {
-      x: DISPLAY_CENTER_X + (index - (products.length - 1) / 2) * CRATE.width,
-      y: crateY,
-    };
-    const center = isSold
-      ? { x: 278 + index * 28, y: crateY }
-      : { x: crateCenter.x, y: crateY - 12 - size / 2 };
-    return (
-      <Fragment key={index}>
-        <Tween
-          frame={createCenteredFrame(center, size)}
-          scale={isSold ? 0.7 : 1}
-          durationMs={550}
-          easing="overshoot"
-        >
-          <Picture source={SOURCES[name]} size={size} />
-        </Tween>
-        <Picture
-          source={crate}
-          style={getFrameStyle(createCenteredFrame(crateCenter, CRATE.width, CRATE.height))}
-        />
-        <PriceTag center={crateCenter} productName={name} priceCents={isPriceShown ? priceCents : null} />
-      </Fragment>
-    );
-  });
+  const counterTop = getCounterTop(sceneHeight);
+  const shelfTop = counterTop - SHELF_SIZE.height + 2;
+  const layout = products.length > 1 ? PAIR_LAYOUT : SINGLE_LAYOUT;
+  const size = layout.size * getFigureScale(sceneHeight);
+  return (
+    <>
+      <Picture source={shelf} style={getFrameStyle({ x: 2, y: shelfTop, ...SHELF_SIZE })} />
+      {products.map(({ name, priceCents }, index) => {
+        const x = layout.firstX + index * layout.stride;
+        const center = isSold
+          ? { x: CUSTOMER_X + (index - (products.length - 1) / 2) * 40, y: counterTop - 20 }
+          : { x: x + 6, y: shelfTop + 6 - size / 2 };
+        return (
+          <Fragment key={index}>
+            <Tween
+              frame={createCenteredFrame(center, size)}
+              scale={isSold ? 0.65 : 1}
+              rotation={isSold ? 360 : 0}
+              durationMs={600}
+              easing="overshoot"
+            >
+              <Picture source={SOURCES[name]} size={size} />
+            </Tween>
+            <PriceTag
+              center={{ x, y: counterTop - 22 }}
+              productName={name}
+              priceCents={writtenPrice === undefined ? priceCents : null}
+              writtenPrice={writtenPrice}
+              fontSize={layout.fontSize}
+            />
+          </Fragment>
+        );
+      })}
+    </>
+  );
 }

@@ -1,12 +1,15 @@
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { backdrop } from '../../assets/art/market-stall';
+import { backdrop, counter } from '../../assets/art/market-stall';
+import { Picture } from '../../components/Picture';
 import { sumValues } from '../../engine/arrays';
-import { AnswerSign } from '../kit/AnswerSign';
+import { radii } from '../../styles/theme';
 import { Box } from '../kit/Box';
 import { Burst } from '../kit/Burst';
+import { getCenter, getFrameStyle } from '../kit/geometry';
 import { GuideHand } from '../kit/GuideHand';
-import { formatMoney, isBill, sortPieces, type Denomination } from '../kit/money/denominations';
+import { describePieces, isBill, sortPieces, type Denomination } from '../kit/money/denominations';
+import { MoneyPiece } from '../kit/money/MoneyPiece';
 import { SceneButton } from '../kit/SceneButton';
 import { SceneKeypad } from '../kit/SceneKeypad';
 import { ScenePet } from '../kit/ScenePet';
@@ -16,29 +19,42 @@ import { useSoundEffect } from '../kit/useSoundEffect';
 import type { GameView, SceneProps } from '../types';
 import { Awning } from './Awning';
 import { CashDrawer } from './CashDrawer';
-import { CounterMat } from './CounterMat';
-import { CustomerBubble } from './CustomerBubble';
-import { CustomerQueue } from './CustomerQueue';
-import { getCounterTop, getDrawerFrame, getFigureScale, getSignTop, hasRoomOnMat } from './layout';
-import { formatWrittenPrice, type ShoppingData, type ShoppingMove } from './model';
+import { CashRegister } from './CashRegister';
+import { CounterMoney } from './CounterMoney';
+import { CustomerQueue, CustomerSpeech, getCustomerMood } from './CustomerQueue';
+import {
+  CUSTOMER_X,
+  getCounterTop,
+  getFigureScale,
+  getRegisterFrame,
+  hasRoomOnCounter,
+  SHELF_SIZE,
+  TILL_HEIGHT,
+} from './layout';
+import {
+  formatWrittenPrice,
+  getAnsweredCents,
+  getExpectedCents,
+  type ShoppingData,
+  type ShoppingMove,
+} from './model';
 import { ProductDisplay } from './ProductDisplay';
 
 type Props = SceneProps<ShoppingData, ShoppingMove>;
 
-// Each button sits on the side of the sign where its symbol is written.
+// Each button sits on the side of the price tag where its symbol is written.
 const SYMBOL_BUTTONS = [
-  { symbol: '$', label: 'Dollar sign', x: 42 },
-  { symbol: '¢', label: 'Cent sign', x: 254 },
+  { symbol: '$', label: 'Dollar sign', x: 6 },
+  { symbol: '¢', label: 'Cent sign', x: 158 },
 ] as const;
 
 function PaymentControls({ item, move, phase, onChange, onCommit }: Props): ReactNode {
   const { sceneHeight } = useSceneLayout();
   const playEffect = useSoundEffect();
   const { task, denominations } = item.data;
-  const counterCents = sumValues(move.pieces);
   const isRevealed = phase === 'right' || phase === 'wrong' || phase === 'solution';
   const addPiece = (piece: Denomination): boolean => {
-    if (!hasRoomOnMat(move.pieces, piece, denominations)) {
+    if (!hasRoomOnCounter(move.pieces, piece, denominations)) {
       playEffect('thud');
       return false;
     }
@@ -48,20 +64,9 @@ function PaymentControls({ item, move, phase, onChange, onCommit }: Props): Reac
   };
   return (
     <>
-      <CustomerBubble data={item.data} counterCents={counterCents} />
-      {(isRevealed || item.level === 1) && counterCents > 0 && (
-        <AnswerSign
-          frame={{ x: 14, y: getSignTop(sceneHeight), width: 192, height: 48 }}
-          text={formatMoney(counterCents)}
-          fontSize={24}
-        />
-      )}
-      <SceneButton
+      <CashRegister
         label={task === 'change' ? 'Give!' : 'Pay!'}
-        icon="checkmark-sharp"
-        soundEffect={null}
-        frame={{ ...getDrawerFrame(sceneHeight), x: 268, width: 86 }}
-        style={styles.commitButton}
+        totalCents={isRevealed || item.level === 1 ? sumValues(move.pieces) : null}
         onPress={() => onCommit(move)}
       />
       <CashDrawer denominations={denominations} isValueShown={item.hasSupport} onTake={addPiece} />
@@ -70,10 +75,9 @@ function PaymentControls({ item, move, phase, onChange, onCommit }: Props): Reac
 }
 
 function PriceControls({ move, onChange, onCommit }: Props): ReactNode {
-  const y = getSignTop(useSceneLayout().sceneHeight);
+  const y = getCounterTop(useSceneLayout().sceneHeight) - 48;
   return (
     <>
-      <AnswerSign frame={{ x: 112, y, width: 136, height: 52 }} text={formatWrittenPrice(move)} />
       {SYMBOL_BUTTONS.map(({ symbol, label, x }) => (
         <SceneButton
           key={symbol}
@@ -81,7 +85,8 @@ function PriceControls({ move, onChange, onCommit }: Props): ReactNode {
           isLabelHidden
           variant={move.symbol === symbol ? 'primary' : 'neutral'}
           soundEffect="pop"
-          frame={{ x, y, width: 64, height: 52 }}
+          frame={{ x, y, width: 52, height: 52 }}
+          style={styles.symbolButton}
           onPress={() => onChange({ ...move, symbol })}
         >
           <SceneText size={32}>{symbol}</SceneText>
@@ -94,7 +99,7 @@ function PriceControls({ move, onChange, onCommit }: Props): ReactNode {
         onSubmit={() => onCommit(move)}
       />
       {move.digits !== '' && (
-        <GuideHand controlId="market-stall/symbol" from={{ x: 74, y: y + 36 }} to={{ x: 286, y: y + 36 }} />
+        <GuideHand controlId="market-stall/symbol" from={{ x: 32, y: y + 36 }} to={{ x: 184, y: y + 36 }} />
       )}
     </>
   );
@@ -108,19 +113,50 @@ function Scene(props: Props): ReactNode {
   const pieces = isWriting ? item.data.customerPieces : move.pieces;
   // After a wrongly written price, running totals would give the answer away.
   const isCounted = phase === 'right' || (phase === 'wrong' && !isWriting);
+  const mood = getCustomerMood(phase, getAnsweredCents(item.data, move) - getExpectedCents(item.data));
+  const isGivingChange = item.data.task === 'change';
+  const customerCenter = { x: CUSTOMER_X, y: counterTop - 40 };
   const removePiece = (removedIndex: number): void =>
     onChange({ ...move, pieces: pieces.filter((_, index) => index !== removedIndex) });
 
   return (
     <>
       <Awning solvedCount={solvedCount} />
-      <CustomerQueue itemIndex={itemIndex} />
-      <Box frame={{ x: 0, y: counterTop - 120, width: 94, height: 122 }} style={styles.pet}>
-        <ScenePet width={76 * getFigureScale(sceneHeight)} />
+      <CustomerQueue itemIndex={itemIndex} mood={mood} />
+      <Picture
+        source={counter}
+        contentFit="fill"
+        style={getFrameStyle({
+          x: -90,
+          y: counterTop,
+          width: 540,
+          height: sceneHeight - TILL_HEIGHT - counterTop,
+        })}
+      />
+      <Box
+        frame={{ x: -6, y: counterTop - SHELF_SIZE.height - 104, width: 80, height: 110 }}
+        style={styles.pet}
+      >
+        <ScenePet width={66 * getFigureScale(sceneHeight)} />
       </Box>
       <Fragment key={itemIndex}>
-        <ProductDisplay products={item.data.products} isPriceShown={!isWriting || phase === 'right'} />
-        <CounterMat
+        <ProductDisplay
+          products={item.data.products}
+          writtenPrice={isWriting ? formatWrittenPrice(move) : undefined}
+        />
+        {isGivingChange && phase !== 'right' && (
+          <Box
+            frame={{ x: CUSTOMER_X - 72, y: counterTop - 46, width: 160, height: 52 }}
+            label={`The customer pays ${describePieces(item.data.customerPieces)}`}
+            style={styles.payment}
+          >
+            {item.data.customerPieces.map((piece, index) => (
+              <MoneyPiece key={index} denomination={piece} quarterDiameter={52} />
+            ))}
+          </Box>
+        )}
+        <CounterMoney
+          destination={isGivingChange ? customerCenter : getCenter(getRegisterFrame(sceneHeight))}
           pieces={pieces}
           countedCount={isCounted ? pieces.length : (move.countedCount ?? 0)}
           isValueShown={item.hasSupport}
@@ -129,14 +165,16 @@ function Scene(props: Props): ReactNode {
         />
       </Fragment>
       {isWriting ? <PriceControls {...props} /> : <PaymentControls {...props} />}
-      <Burst center={{ x: 280, y: counterTop - 50 }} isActive={phase === 'right'} />
+      <CustomerSpeech mood={mood} />
+      <Burst center={customerCenter} size={220} isActive={phase === 'right'} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   pet: { justifyContent: 'flex-end' },
-  commitButton: { flexDirection: 'column', gap: 0 },
+  payment: { flexDirection: 'row' },
+  symbolButton: { borderRadius: radii.pill },
 });
 
-export const view: GameView<ShoppingData, ShoppingMove> = { Scene, backdrop, playOutMs: 1400 };
+export const view: GameView<ShoppingData, ShoppingMove> = { Scene, backdrop, playOutMs: 1700 };

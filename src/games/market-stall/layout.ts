@@ -1,43 +1,49 @@
-import type { Frame } from '../kit/geometry';
+import { sumValues } from '../../engine/arrays';
+import { clampValue, type Frame } from '../kit/geometry';
 import { isBill, isCoin, type Denomination } from '../kit/money/denominations';
 import { getPieceSize } from '../kit/money/pieceSizes';
 
-/** From the bottom of the scene to the far edge of the counter in the backdrop. */
-const COUNTER_HEIGHT = 272;
-/** A cell is a piece's touch target on the mat. Its height is a quarter's diameter. */
-const CELL_SIZES = { regular: 48, large: 62 };
-const MAX_LARGE_CELL_COUNT = 5;
-const MAT_PADDING = 6;
+export const CUSTOMER_X = 250;
+export const PRODUCT_X = 108;
+export const SHELF_SIZE = { width: 206, height: 54 };
+/** From the bottom of the scene to the near edge of the counter. */
+export const TILL_HEIGHT = 138;
+export const MAX_QUARTER_DIAMETER = 70;
+/** A cell is a piece's touch target on the counter. Its height is a quarter's diameter. */
+const CELL_SIZES = { min: 48, max: MAX_QUARTER_DIAMETER };
+const MAX_BILL_HEIGHT = 66;
+/** Up to this many coins lie in a single row. */
+const SINGLE_ROW_COIN_COUNT = 5;
+const COUNTER_PADDING = 6;
 const PIECE_GAP = 4;
 const BILLS_PER_ROW = 6;
 const COINS_PER_ROW = 7;
-/** More bills than this overlap in one row. */
-const UNCOVERED_BILLS_PER_ROW = 3;
+
+/** The pet, products, customers and counter grow to use the height of a tall screen. */
+export function getFigureScale(sceneHeight: number): number {
+  return Math.min(1.28, sceneHeight / 500);
+}
 
 export function getCounterTop(sceneHeight: number): number {
-  return sceneHeight - COUNTER_HEIGHT;
+  return sceneHeight - TILL_HEIGHT - 136 * getFigureScale(sceneHeight);
 }
 
-/** The top of the row that holds the answer sign and the customer's speech bubble. */
-export function getSignTop(sceneHeight: number): number {
-  return getCounterTop(sceneHeight) - 48 - 98 * getFigureScale(sceneHeight);
-}
-
-/** The pet, products and customers grow to use the height of a tall screen. */
-export function getFigureScale(sceneHeight: number): number {
-  return Math.min(1.25, sceneHeight / 500);
-}
-
-export function getMatFrame(sceneHeight: number): Frame {
-  return { x: 6, y: getCounterTop(sceneHeight) + 6, width: 348, height: 122 };
+/** The part of the counter that holds money. */
+export function getCounterFrame(sceneHeight: number): Frame {
+  const y = getCounterTop(sceneHeight) + 5;
+  return { x: 6, y, width: 348, height: sceneHeight - TILL_HEIGHT - 8 - y };
 }
 
 export function getDrawerFrame(sceneHeight: number): Frame {
   return { x: 6, y: sceneHeight - 130, width: 256, height: 124 };
 }
 
-/** The mat has two rows. When the drawer offers both bills and coins, each gets one. */
-export function hasRoomOnMat(
+export function getRegisterFrame(sceneHeight: number): Frame {
+  return { x: 266, y: sceneHeight - 133, width: 90, height: 128 };
+}
+
+/** The counter has two rows. When the drawer offers both bills and coins, each gets one. */
+export function hasRoomOnCounter(
   pieces: readonly Denomination[],
   newPiece: Denomination,
   denominations: readonly Denomination[],
@@ -50,29 +56,36 @@ export function hasRoomOnMat(
 
 function countFirstRow(pieces: readonly Denomination[]): number {
   const billCount = pieces.filter(isBill).length;
-  if (billCount === 0) return COINS_PER_ROW;
-  if (billCount < pieces.length) return billCount;
-  return Math.max(UNCOVERED_BILLS_PER_ROW, Math.ceil(billCount / 2));
+  if (billCount > 0 && billCount < pieces.length) return billCount;
+  return Math.max(billCount > 0 ? 2 : SINGLE_ROW_COIN_COUNT, Math.ceil(pieces.length / 2));
 }
 
-/** Lays out `pieces`, which must be sorted by descending value, in up to two centred rows. */
-export function listPieceFrames(pieces: readonly Denomination[], mat: Frame): Frame[] {
-  const isSpacious = pieces.length <= MAX_LARGE_CELL_COUNT && pieces.every(isCoin);
-  const cellSize = isSpacious ? CELL_SIZES.large : CELL_SIZES.regular;
+function getCellSize(row: readonly Denomination[], rowWidth: number, rowHeight: number): number {
+  const widthPerUnit = sumValues(row.map((piece) => Math.max(1, getPieceSize(piece, 1).width)));
+  const maxSize = row.some(isBill) ? MAX_BILL_HEIGHT : CELL_SIZES.max;
+  return clampValue(Math.min(rowWidth / widthPerUnit, rowHeight - 2), CELL_SIZES.min, maxSize);
+}
+
+/** Lays out `pieces`, which must be sorted by descending value, as large as fits in up to two centred rows. */
+export function listPieceFrames(pieces: readonly Denomination[], counter: Frame): Frame[] {
   const firstRowCount = countFirstRow(pieces);
   const rows = [pieces.slice(0, firstRowCount), pieces.slice(firstRowCount)].filter((row) => row.length > 0);
-  const rowHeight = (mat.height - MAT_PADDING) / rows.length;
+  const rowHeight = (counter.height - COUNTER_PADDING) / rows.length;
+  // One size for both rows keeps the coins to scale with each other.
+  const cellSize = Math.min(
+    ...rows.map((row) => getCellSize(row, counter.width - 2 * COUNTER_PADDING, rowHeight)),
+  );
   return rows.flatMap((row, rowIndex) =>
     row.map((piece, index) => {
       const width = Math.max(cellSize, getPieceSize(piece, cellSize).width);
       const stride = Math.min(
         width + PIECE_GAP,
-        (mat.width - 2 * MAT_PADDING - width) / Math.max(1, row.length - 1),
+        (counter.width - 2 * COUNTER_PADDING - width) / Math.max(1, row.length - 1),
       );
       const rowWidth = width + stride * (row.length - 1);
       return {
-        x: mat.x + (mat.width - rowWidth) / 2 + index * stride,
-        y: mat.y + (rowIndex + 0.5) * rowHeight - cellSize / 2 + 1,
+        x: counter.x + (counter.width - rowWidth) / 2 + index * stride,
+        y: counter.y + (rowIndex + 0.5) * rowHeight - cellSize / 2 + 1,
         width,
         height: cellSize,
       };
@@ -88,11 +101,12 @@ export function listCompartmentFrames(denominations: readonly Denomination[], dr
   );
   const height = drawer.height / rows.length;
   return rows.flatMap((row, rowIndex) => {
-    const width = drawer.width / row.length;
-    return row.map((_, index) => ({
-      x: drawer.x + index * width,
+    const weights = row.map((piece) => getPieceSize(piece, 1).width);
+    const unitWidth = drawer.width / sumValues(weights);
+    return weights.map((weight, index) => ({
+      x: drawer.x + sumValues(weights.slice(0, index)) * unitWidth,
       y: drawer.y + rowIndex * height,
-      width,
+      width: weight * unitWidth,
       height,
     }));
   });

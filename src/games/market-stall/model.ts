@@ -1,5 +1,5 @@
 import { sumValues } from '../../engine/arrays';
-import type { Denomination } from '../kit/money/denominations';
+import { DOLLAR, PENNY, type Denomination } from '../kit/money/denominations';
 
 export const PRODUCE = ['banana', 'pear', 'carrot'] as const;
 export const TREATS = ['pineapple', 'watermelon', 'cupcake'] as const;
@@ -42,6 +42,11 @@ export function formatWrittenPrice({ digits, symbol }: ShoppingMove): string {
 
 export function sumPrices(products: readonly Product[]): number {
   return sumValues(products.map(({ priceCents }) => priceCents));
+}
+
+/** The amount that the child has written, or put on the counter. */
+export function getAnsweredCents({ task }: ShoppingData, { pieces, digits, symbol }: ShoppingMove): number {
+  return task === 'write' ? Number(digits) * (symbol === '$' ? DOLLAR : PENNY) : sumValues(pieces);
 }
 
 /** The amount that answers the item. */

@@ -21,6 +21,7 @@ import { createChangeItem, createPayForTwoItem, createPayItem, createWriteItem }
 import {
   EMPTY_MOVE,
   formatWrittenPrice,
+  getAnsweredCents,
   getExpectedCents,
   GIFTS,
   PRODUCE,
@@ -52,8 +53,7 @@ function findMissingInput({ task }: ShoppingData, { pieces, digits, symbol }: Sh
 function judgeMove(data: ShoppingData, move: ShoppingMove): Verdict {
   const prompt = findMissingInput(data, move);
   if (prompt !== null) return { outcome: 'incomplete', prompt };
-  const writtenCents = Number(move.digits) * (move.symbol === '$' ? DOLLAR : PENNY);
-  const actualCents = data.task === 'write' ? writtenCents : sumValues(move.pieces);
+  const actualCents = getAnsweredCents(data, move);
   if (actualCents === getExpectedCents(data)) return { outcome: 'right' };
   return {
     outcome: 'wrong',

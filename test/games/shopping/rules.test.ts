@@ -2,7 +2,7 @@ import { createRange } from '../../../src/engine/arrays';
 import { containsPoint } from '../../../src/games/kit/geometry';
 import { COINS } from '../../../src/games/kit/money/denominations';
 import { createChangeItem, createPayItem, createWriteItem } from '../../../src/games/market-stall/items';
-import { getMatFrame, hasRoomOnMat, listPieceFrames } from '../../../src/games/market-stall/layout';
+import { getCounterFrame, hasRoomOnCounter, listPieceFrames } from '../../../src/games/market-stall/layout';
 import { EMPTY_MOVE } from '../../../src/games/market-stall/model';
 import { rules } from '../../../src/games/market-stall/rules';
 import { dealRounds } from '../rulesSuite';
@@ -40,25 +40,25 @@ test('change is worked by counting up from the price', () => {
   ]);
 });
 
-test('the mat has room for every worked solution', () => {
+test('the counter has room for every worked solution', () => {
   const items = createRange(4, 1).flatMap((level) => dealRounds(rules, level).flat());
-  const fitsOnMat = ({ steps, data }) =>
+  const fitsOnCounter = ({ steps, data }) =>
     steps
       .at(-1)
       .move.pieces.every((piece, index, pieces) =>
-        hasRoomOnMat(pieces.slice(0, index), piece, data.denominations),
+        hasRoomOnCounter(pieces.slice(0, index), piece, data.denominations),
       );
-  expect(items.find((item) => !fitsOnMat(item))).toBeUndefined();
+  expect(items.find((item) => !fitsOnCounter(item))).toBeUndefined();
 });
 
 test.each([
   [0, 14],
   [12, 0],
   [6, 7],
-])('%i bills and %i coins stay inside the mat', (billCount, coinCount) => {
-  const mat = getMatFrame(500);
-  const frames = listPieceFrames([...Array(billCount).fill(100), ...Array(coinCount).fill(25)], mat);
+])('%i bills and %i coins stay inside the counter', (billCount, coinCount) => {
+  const counter = getCounterFrame(500);
+  const frames = listPieceFrames([...Array(billCount).fill(100), ...Array(coinCount).fill(25)], counter);
   const isInside = ({ x, y, width, height }) =>
-    containsPoint(mat, { x, y }) && containsPoint(mat, { x: x + width, y: y + height });
+    containsPoint(counter, { x, y }) && containsPoint(counter, { x: x + width, y: y + height });
   expect(frames.filter(isInside)).toHaveLength(billCount + coinCount);
 });

@@ -32,7 +32,7 @@ const SOURCES: Record<Denomination, number> = {
 
 interface MoneyPieceProps {
   denomination: Denomination;
-  /** Sets the scale of all coins. */
+  /** Sets the scale of all coins, and the height of a bill. */
   quarterDiameter: number;
   /** Captions a coin with its value. A bill already shows its own. */
   isValueShown?: boolean;
@@ -57,7 +57,10 @@ export function MoneyPiece({
       <Picture source={SOURCES[denomination]} style={size} />
       {caption !== undefined && (
         <View style={isCoin(denomination) ? styles.coinCaptionRow : styles.billCaptionRow}>
-          <SceneText size={13} style={[styles.caption, runningTotal !== undefined && styles.runningTotal]}>
+          <SceneText
+            size={quarterDiameter > 64 ? 16 : 13}
+            style={[styles.caption, runningTotal !== undefined && styles.runningTotal]}
+          >
             {caption}
           </SceneText>
         </View>

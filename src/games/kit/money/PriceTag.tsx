@@ -11,18 +11,27 @@ interface PriceTagProps {
   productName: string;
   /** Null shows a question mark. */
   priceCents: number | null;
+  /** What the child has written so far, shown while `priceCents` is null. */
+  writtenPrice?: string;
+  fontSize?: number;
 }
 
-export function PriceTag({ center, productName, priceCents }: PriceTagProps): ReactNode {
-  const price = priceCents === null ? null : formatMoney(priceCents);
+export function PriceTag({
+  center,
+  productName,
+  priceCents,
+  writtenPrice,
+  fontSize = 19,
+}: PriceTagProps): ReactNode {
+  const price = priceCents === null ? writtenPrice : formatMoney(priceCents);
   return (
     <Box
-      frame={createCenteredFrame(center, 150, 32)}
-      label={`Price of the ${productName}: ${price ?? 'blank'}`}
+      frame={createCenteredFrame(center, 200, 44)}
+      label={`Price of the ${productName}: ${price || 'blank'}`}
     >
       <View style={styles.tag}>
         <View style={styles.hole} />
-        <SceneText size={19}>{price ?? '?'}</SceneText>
+        <SceneText size={fontSize}>{price || '?'}</SceneText>
       </View>
     </Box>
   );

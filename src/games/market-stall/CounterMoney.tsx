@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { mat } from '../../assets/art/market-stall';
-import { Picture } from '../../components/Picture';
 import { getElement } from '../../engine/arrays';
 import { Box } from '../kit/Box';
+import { createCenteredFrame, type Point } from '../kit/geometry';
 import {
   DENOMINATION_NAMES,
   describePieces,
@@ -12,43 +10,50 @@ import {
   type Denomination,
 } from '../kit/money/denominations';
 import { MoneyPiece } from '../kit/money/MoneyPiece';
+import { useSceneState } from '../kit/SceneContext';
 import { useSceneLayout } from '../kit/Stage';
 import { TapTarget } from '../kit/TapTarget';
 import { Tween } from '../kit/Tween';
-import { getMatFrame, listPieceFrames } from './layout';
+import { useDelayedFlag } from '../kit/useDelayedFlag';
+import { CUSTOMER_X, getCounterFrame, listPieceFrames } from './layout';
 
-interface CounterMatProps {
+/** The running totals stay readable for this long before the money is collected. */
+const COLLECT_DELAY_MS = 1100;
+
+interface CounterMoneyProps {
   /** Sorted by descending value. */
   pieces: Denomination[];
   /** How many pieces show their running total. */
   countedCount: number;
   isValueShown: boolean;
   focus?: string;
+  /** Where the money goes after a right answer. */
+  destination: Point;
   /** Omit when the money is the customer's. */
   onRemove?(index: number): void;
 }
 
-/** The felt mat on the counter. Tapping a piece takes it back. */
-export function CounterMat({
+/** The money on the counter. Tapping a piece takes it back. */
+export function CounterMoney({
   pieces,
   countedCount,
   isValueShown,
   focus,
+  destination,
   onRemove,
-}: CounterMatProps): ReactNode {
-  const matFrame = getMatFrame(useSceneLayout().sceneHeight);
-  const frames = listPieceFrames(pieces, matFrame);
+}: CounterMoneyProps): ReactNode {
+  const counterFrame = getCounterFrame(useSceneLayout().sceneHeight);
+  const isCollected = useDelayedFlag(useSceneState().phase === 'right', COLLECT_DELAY_MS);
+  const frames = listPieceFrames(pieces, counterFrame);
   const keys = listPieceKeys(pieces);
   const runningTotals = listRunningTotals(pieces).slice(0, countedCount);
   // The child's money slides up from the drawer; the customer's slides down from the queue.
   const entrance = onRemove
-    ? { y: matFrame.y + matFrame.height }
-    : { x: 270, y: matFrame.y - 40, opacity: 0 };
+    ? { y: counterFrame.y + counterFrame.height }
+    : { x: CUSTOMER_X, y: counterFrame.y - 40, opacity: 0 };
   return (
     <>
-      <Box frame={matFrame} label={`Counter: ${describePieces(pieces)}`}>
-        <Picture source={mat} contentFit="fill" style={StyleSheet.absoluteFill} />
-      </Box>
+      <Box frame={counterFrame} label={`Counter: ${describePieces(pieces)}`} />
       {pieces.map((piece, index) => {
         const frame = getElement(frames, index);
         const name = DENOMINATION_NAMES[piece];
@@ -62,7 +67,16 @@ export function CounterMat({
           />
         );
         return (
-          <Tween key={keys[index]} frame={frame} from={entrance} durationMs={220} easing="decelerate">
+          <Tween
+            key={keys[index]}
+            frame={isCollected ? createCenteredFrame(destination, frame.width, frame.height) : frame}
+            scale={isCollected ? 0.3 : 1}
+            opacity={isCollected ? 0 : 1}
+            delayMs={isCollected ? index * 25 : 0}
+            from={entrance}
+            durationMs={240}
+            easing="decelerate"
+          >
             {onRemove ? (
               <TapTarget
                 label={`Take back a ${name}`}
