@@ -1,16 +1,15 @@
 import { Fragment, type ReactNode } from 'react';
-import Svg, { Path, Rect } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import { createRange } from '../../engine/arrays';
 import { palette } from '../../styles/theme';
 import { BLOCK_COLORS } from '../kit/BaseTenBlock';
 import { getCenter, type Frame, type Point } from '../kit/geometry';
 import type { CargoContents, CrystalState } from './cargoModel';
 import { createGemPath, createRodPath } from './crystalPaths';
+import { CART_SIZE } from './layout';
 
-export const CARGO_SIZE = { width: 164, height: 54 };
-const CELL_SIZE = 18;
-const FRAME_TOP = CARGO_SIZE.height - 2 * CELL_SIZE - 1;
-const ROD_STRIDE = 7.8;
+/** The ten-frame that is painted on the side of a cart. */
+const TEN_FRAME = { x: 15, y: 45, cellSize: 22 };
 const GIVEN_COLORS = { fill: '#6FDDF5', edge: '#126E8C' };
 const REMOVED_COLORS = { fill: palette.white, edge: palette.slate };
 const STATES: CrystalState[] = ['given', 'added', 'removed'];
@@ -24,46 +23,25 @@ function listIndices(states: CrystalState[], state: CrystalState): number[] {
   return createRange(states.length).filter((index) => states[index] === state);
 }
 
-/** Rods beside a ten-frame of gems. Gems that do not fit pile up on top, and removed crystals are crossed out. */
+function getRodFrame(index: number): Frame {
+  return { x: 8 + index * 11, y: 1, width: 8, height: 33 };
+}
+
+function getGemCenter(index: number): Point {
+  const { x, y, cellSize } = TEN_FRAME;
+  if (index < 10)
+    return { x: x + ((index % 5) + 0.5) * cellSize, y: y + (Math.floor(index / 5) + 0.5) * cellSize };
+  return { x: 126 - Math.floor((index - 10) / 2) * 17, y: index % 2 === 0 ? 26 : 10 };
+}
+
+/** Gems in a cart's ten-frame, with rods on top. Gems that do not fit pile up, and removed crystals are crossed out. */
 export function Cargo({ tens, ones }: CargoContents): ReactNode {
-  const left = (CARGO_SIZE.width - tens.length * ROD_STRIDE - 5 * CELL_SIZE) / 2;
-  const frameLeft = left + tens.length * ROD_STRIDE;
-  const getRodFrame = (index: number): Frame => ({
-    x: left + index * ROD_STRIDE,
-    y: FRAME_TOP,
-    width: 5.6,
-    height: 2 * CELL_SIZE,
-  });
-  const getGemCenter = (index: number): Point =>
-    index < 10
-      ? {
-          x: frameLeft + ((index % 5) + 0.5) * CELL_SIZE,
-          y: FRAME_TOP + (Math.floor(index / 5) + 0.5) * CELL_SIZE,
-        }
-      : { x: frameLeft + 5 * CELL_SIZE - (index - 9.5) * 14, y: FRAME_TOP - 8 };
-  const columnLines = createRange(4, 1).map(
-    (column) => `M${frameLeft + column * CELL_SIZE} ${FRAME_TOP}v${2 * CELL_SIZE}`,
-  );
   const crosses = [
     ...listIndices(tens, 'removed').map(getRodFrame).map(getCenter),
     ...listIndices(ones, 'removed').map(getGemCenter),
-  ].map(({ x, y }) => `M${x - 5} ${y - 6}l10 12m0-12l-10 12`);
+  ].map(({ x, y }) => `M${x - 6} ${y - 7}l12 14m0-14l-12 14`);
   return (
-    <Svg {...CARGO_SIZE}>
-      <Rect
-        x={frameLeft}
-        y={FRAME_TOP}
-        width={5 * CELL_SIZE}
-        height={2 * CELL_SIZE}
-        rx={3}
-        fill={palette.cream}
-        stroke="#5C3418"
-        strokeWidth={2}
-      />
-      <Path
-        d={`M${frameLeft} ${FRAME_TOP + CELL_SIZE}h${5 * CELL_SIZE}${columnLines.join('')}`}
-        stroke="#B98A5A"
-      />
+    <Svg {...CART_SIZE}>
       {STATES.map((state) => (
         <Fragment key={state}>
           {tens.includes(state) && (
@@ -76,7 +54,7 @@ export function Cargo({ tens, ones }: CargoContents): ReactNode {
           {ones.includes(state) && (
             <Path
               d={listIndices(ones, state)
-                .map((index) => createGemPath(getGemCenter(index), 7))
+                .map((index) => createGemPath(getGemCenter(index), 9))
                 .join('')}
               {...getColors(state, 'ones')}
             />
@@ -84,7 +62,7 @@ export function Cargo({ tens, ones }: CargoContents): ReactNode {
         </Fragment>
       ))}
       {crosses.length > 0 && (
-        <Path d={crosses.join('')} stroke={palette.danger} strokeWidth={2.2} strokeLinecap="round" />
+        <Path d={crosses.join('')} stroke={palette.wrong} strokeWidth={2.6} strokeLinecap="round" />
       )}
     </Svg>
   );

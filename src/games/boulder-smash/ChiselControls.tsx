@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import { formatBlockCount } from '../kit/baseTen';
 import { DragArea } from '../kit/DragArea';
-import { clampValue, SCENE_WIDTH, type Point } from '../kit/geometry';
+import { clampValue, MESSAGE_CLEARANCE, SCENE_WIDTH, type Point } from '../kit/geometry';
 import { SceneButton } from '../kit/SceneButton';
 import { useSceneLayout } from '../kit/Stage';
 import { useSoundEffect } from '../kit/useSoundEffect';
 import { findCutIndex, type BoulderLayout } from './layout';
-import { MINER_HEIGHT } from './Miner';
+
+/** A downward swipe of this length swings the hammer. */
+const SWIPE_DISTANCE = 70;
 
 interface ChiselControlsProps {
   layout: BoulderLayout;
@@ -16,7 +18,7 @@ interface ChiselControlsProps {
   onSmash(): void;
 }
 
-/** Slide or tap along the boulder, or nudge the chisel with the arrows; then strike. */
+/** Slide or tap along the boulder, or nudge the chisel with the arrows; then swipe down or press Smash. */
 export function ChiselControls({
   layout,
   crystals,
@@ -32,23 +34,31 @@ export function ChiselControls({
     onAim(nextIndex);
   };
   const handleTouch = ({ x }: Point): void => aimChisel(findCutIndex(layout, x));
+  // The chisel holds still once a swipe has begun, so that the swing does not spoil the aim.
+  const handleMove = (point: Point, start: Point): void => {
+    if (point.y - start.y < SWIPE_DISTANCE) handleTouch(point);
+  };
+  const handleRelease = (point: Point, start: Point): void => {
+    if (point.y - start.y >= SWIPE_DISTANCE) onSmash();
+  };
   const nudgeChisel = (direction: number): void =>
     aimChisel(clampValue(cutIndex + direction, 1, crystals.length - 1));
   const tenCount = crystals.filter((value) => value === 10).length;
   const contents = `${formatBlockCount(tenCount, 'tens')}, then ${formatBlockCount(crystals.length - tenCount, 'ones')}`;
-  const arrowFrame = { y: sceneHeight - 106, width: 72, height: 76 };
+  const arrowFrame = { y: sceneHeight - 69, width: 72, height: 64 };
   return (
     <>
       <DragArea
         label={`Boulder: ${contents}. Crystals left of the chisel: ${cutIndex}`}
         frame={{
           x: 0,
-          y: layout.frame.y - MINER_HEIGHT,
+          y: MESSAGE_CLEARANCE,
           width: SCENE_WIDTH,
-          height: layout.frame.height + MINER_HEIGHT,
+          height: layout.frame.y + layout.frame.height - MESSAGE_CLEARANCE,
         }}
         onPress={handleTouch}
-        onMove={handleTouch}
+        onMove={handleMove}
+        onRelease={handleRelease}
         onAdjust={nudgeChisel}
       />
       <SceneButton
@@ -63,7 +73,7 @@ export function ChiselControls({
       <SceneButton
         label="Smash!"
         icon="hammer"
-        soundEffect={cutIndex > 0 ? 'smash' : 'thud'}
+        soundEffect={cutIndex > 0 ? 'whoosh' : 'thud'}
         frame={{ ...arrowFrame, x: 90, width: 180 }}
         onPress={onSmash}
       />

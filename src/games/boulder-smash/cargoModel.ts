@@ -15,7 +15,7 @@ function listStates(givenCount: number, changeCount: number): CrystalState[] {
     : createRange(givenCount).map((index) => (index < givenCount + changeCount ? 'given' : 'removed'));
 }
 
-/** A wagon that held `given`, after a signed `change`. A ten is opened when more ones are taken than it holds. */
+/** A cart that held `given`, after a signed `change`. A ten is opened when more ones are taken than it holds. */
 export function computeCargo(given: number, change: number): CargoContents {
   const { tens, ones } = splitIntoBlocks(given);
   const openedCount = ones + (change % 10) < 0 ? 1 : 0;

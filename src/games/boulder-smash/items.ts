@@ -1,6 +1,6 @@
 import type { ItemContent, Step } from '../types';
 import {
-  applyToWagon,
+  applyToCart,
   describeCrystals,
   formatExpression,
   formatSentence,
@@ -47,13 +47,13 @@ function createItem(data: BoulderData, texts: ItemTexts): Content {
     summary: question,
     hint: texts.hint,
     steps: [
-      createStep(texts.plan, INITIAL_MOVE, 'first-wagon'),
+      createStep(texts.plan, INITIAL_MOVE, 'first-cart'),
       createStep(texts.aim, { ...INITIAL_MOVE, cutIndex }),
-      createStep(texts.smash, { cutIndex, isSplit: true, digits: '' }, 'second-wagon'),
+      createStep(texts.smash, { cutIndex, isSplit: true, digits: '' }, 'second-cart'),
       createStep(texts.conclusion, { cutIndex, isSplit: true, digits: answer }),
     ],
     answer,
-    mathKey: `${data.task} ${data.wagon} ${data.boulder}`,
+    mathKey: `${data.task} ${data.cart} ${data.boulder}`,
     data,
   };
 }
@@ -61,11 +61,11 @@ function createItem(data: BoulderData, texts: ItemTexts): Content {
 export function createPartnersItem(boulder: number, piece: number): Content {
   const remainder = boulder - piece;
   return createItem(
-    { task: 'partners', boulder, wagon: piece, unknown: 'remainder' },
+    { task: 'partners', boulder, cart: piece, unknown: 'remainder' },
     {
       instruction: `Break ${piece} off of ${boulder}.`,
       hint: `Count to ${piece} along the crystals and smash there. Then count the other piece.`,
-      plan: `The boulder holds ${boulder} crystals. The wagon needs ${piece}.`,
+      plan: `The boulder holds ${boulder} crystals. The cart needs ${piece}.`,
       aim: `Count to ${piece}. Put the chisel right after that crystal.`,
       smash: `Smash! The other piece has ${remainder}.`,
       conclusion: `${piece} and ${remainder} are partners that make ${boulder}.`,
@@ -76,11 +76,11 @@ export function createPartnersItem(boulder: number, piece: number): Content {
 export function createTensAndOnesItem(boulder: number, piece: number): Content {
   const remainder = boulder - piece;
   return createItem(
-    { task: 'partners', boulder, wagon: piece, unknown: 'remainder' },
+    { task: 'partners', boulder, cart: piece, unknown: 'remainder' },
     {
       instruction: `Break ${piece} off of ${boulder}.`,
       hint: 'Each tall crystal is a ten. Each small one is a one. What is the other piece worth?',
-      plan: `${boulder} is ${describeCrystals(boulder)}. The wagon needs ${piece}.`,
+      plan: `${boulder} is ${describeCrystals(boulder)}. The cart needs ${piece}.`,
       aim: `Count off ${describeCrystals(piece)}. Put the chisel there.`,
       smash: `Smash! The other piece has ${describeCrystals(remainder)}. That is ${remainder}.`,
       conclusion: `The two pieces still make the whole. ${boulder} = ${piece} + ${remainder}.`,
@@ -90,30 +90,30 @@ export function createTensAndOnesItem(boulder: number, piece: number): Content {
 
 /** Adds or subtracts the boulder in two pieces, of which the first reaches a multiple of ten. */
 export function createAcrossTenItem(data: BoulderData): Content {
-  const { wagon, boulder } = data;
+  const { cart, boulder } = data;
   const operator = getOperator(data);
   const piece = getNeededPiece(data);
   const remainder = boulder - piece;
-  const ten = applyToWagon(data, piece);
-  const equation = `${formatExpression(data)} = ${ten} ${operator} ${remainder} = ${applyToWagon(data, boulder)}`;
+  const ten = applyToCart(data, piece);
+  const equation = `${formatExpression(data)} = ${ten} ${operator} ${remainder} = ${applyToCart(data, boulder)}`;
   const sharedTexts = {
     aim: `So break ${boulder} into ${piece} and ${remainder}.`,
-    smash: `Smash! ${wagon} ${operator} ${piece} = ${ten}. We still have ${remainder} to ${data.task === 'add' ? 'add' : 'take away'}.`,
+    smash: `Smash! ${cart} ${operator} ${piece} = ${ten}. We still have ${remainder} to ${data.task === 'add' ? 'add' : 'take away'}.`,
   };
   if (data.task === 'add') {
     return createItem(data, {
       ...sharedTexts,
       instruction: `Break ${boulder} to fill a ten.`,
-      hint: `How many does ${wagon} need to reach the next ten? Break off that many. Then add the rest.`,
-      plan: `Tens are easy to add to. ${wagon} needs ${piece} more to make ${ten}.`,
+      hint: `How many does ${cart} need to reach the next ten? Break off that many. Then add the rest.`,
+      plan: `Tens are easy to add to. ${cart} needs ${piece} more to make ${ten}.`,
       conclusion: `The two pieces still add all ${boulder}, so ${equation}.`,
     });
   }
   return createItem(data, {
     ...sharedTexts,
     instruction: `Break ${boulder} to go down to a ten.`,
-    hint: `How many ones can you take from ${wagon} to land on a ten? Break off that many. Then take away the rest.`,
-    plan: `Tens are easy to take from. Taking ${piece} from ${wagon} lands on ${ten}.`,
+    hint: `How many ones can you take from ${cart} to land on a ten? Break off that many. Then take away the rest.`,
+    plan: `Tens are easy to take from. Taking ${piece} from ${cart} lands on ${ten}.`,
     conclusion: `The two pieces still take away all ${boulder}, so ${equation}.`,
   });
 }

@@ -2,11 +2,11 @@ import { createRange, sumValues } from '../../engine/arrays';
 import { formatBlockCount, splitIntoBlocks } from '../kit/baseTen';
 
 export interface BoulderData {
-  /** `partners`: break off a piece equal to `wagon`. `add` and `subtract`: break off a piece that takes `wagon` to a ten. */
+  /** `partners`: break off a piece equal to `cart`. `add` and `subtract`: break off a piece that takes `cart` to a ten. */
   task: 'partners' | 'add' | 'subtract';
   boulder: number;
-  /** The number on the first wagon. */
-  wagon: number;
+  /** The number on the first cart. */
+  cart: number;
   /** What the child keys in: the piece that is left over, or the result of the calculation. */
   unknown: 'remainder' | 'result';
 }
@@ -18,7 +18,7 @@ export interface BoulderMove {
   digits: string;
 }
 
-export type BoulderFocus = 'first-wagon' | 'second-wagon';
+export type BoulderFocus = 'first-cart' | 'second-cart';
 
 export const INITIAL_MOVE: BoulderMove = { cutIndex: 0, isSplit: false, digits: '' };
 
@@ -41,33 +41,33 @@ export function getOperator({ task }: BoulderData): '+' | '−' {
   return task === 'subtract' ? '−' : '+';
 }
 
-export function applyToWagon({ task, wagon }: BoulderData, amount: number): number {
-  return task === 'subtract' ? wagon - amount : wagon + amount;
+export function applyToCart({ task, cart }: BoulderData, amount: number): number {
+  return task === 'subtract' ? cart - amount : cart + amount;
 }
 
-/** The smallest piece that fits the first wagon. */
-export function getNeededPiece({ task, wagon }: BoulderData): number {
-  if (task === 'partners') return wagon;
-  return task === 'add' ? 10 - (wagon % 10) : wagon % 10;
+/** The smallest piece that fits the first cart. */
+export function getNeededPiece({ task, cart }: BoulderData): number {
+  if (task === 'partners') return cart;
+  return task === 'add' ? 10 - (cart % 10) : cart % 10;
 }
 
 export function getAnswer(data: BoulderData): number {
-  return data.unknown === 'result' ? applyToWagon(data, data.boulder) : data.boulder - getNeededPiece(data);
+  return data.unknown === 'result' ? applyToCart(data, data.boulder) : data.boulder - getNeededPiece(data);
 }
 
 export function formatExpression(data: BoulderData): string {
-  return `${data.wagon} ${getOperator(data)} ${data.boulder}`;
+  return `${data.cart} ${getOperator(data)} ${data.boulder}`;
 }
 
 /** The item's number sentence, with `unknownText` in place of the unknown. */
 export function formatSentence(data: BoulderData, unknownText: string): string {
-  if (data.task === 'partners') return `${data.boulder} = ${data.wagon} + ${unknownText}`;
+  if (data.task === 'partners') return `${data.boulder} = ${data.cart} + ${unknownText}`;
   if (data.unknown === 'result') return `${formatExpression(data)} = ${unknownText}`;
-  return `${formatExpression(data)} = ${applyToWagon(data, getNeededPiece(data))} ${getOperator(data)} ${unknownText}`;
+  return `${formatExpression(data)} = ${applyToCart(data, getNeededPiece(data))} ${getOperator(data)} ${unknownText}`;
 }
 
 export interface Split {
-  /** The piece that rolls to the first wagon: the smaller one that fits, or else the left one. */
+  /** The piece that rolls to the first cart: the smaller one that fits, or else the left one. */
   loadedSide: 'left' | 'right';
   loaded: number;
   remainder: number;
@@ -75,11 +75,11 @@ export interface Split {
 }
 
 export function splitBoulder(data: BoulderData, cutIndex: number): Split {
-  const fitsWagon = (piece: number): boolean =>
-    data.task === 'partners' ? piece === data.wagon : applyToWagon(data, piece) % 10 === 0;
+  const fitsCart = (piece: number): boolean =>
+    data.task === 'partners' ? piece === data.cart : applyToCart(data, piece) % 10 === 0;
   const left = sumValues(listCrystals(data.boulder).slice(0, cutIndex));
   const right = data.boulder - left;
-  return fitsWagon(right) && (right < left || !fitsWagon(left))
+  return fitsCart(right) && (right < left || !fitsCart(left))
     ? { loadedSide: 'right', loaded: right, remainder: left, doesFit: true }
-    : { loadedSide: 'left', loaded: left, remainder: right, doesFit: fitsWagon(left) };
+    : { loadedSide: 'left', loaded: left, remainder: right, doesFit: fitsCart(left) };
 }

@@ -1,7 +1,7 @@
 import type { GameRules, ItemKind, ItemRequest, Verdict } from '../types';
 import { createAcrossTenItem, createPartnersItem, createTensAndOnesItem } from './items';
 import {
-  applyToWagon,
+  applyToCart,
   getAnswer,
   INITIAL_MOVE,
   splitBoulder,
@@ -51,10 +51,10 @@ function defineTensAndOnesKind(id: 'all-tens' | 'all-ones' | 'some-tens'): Kind 
 function pickOnesDigits(
   { random, isEasy }: ItemRequest,
   task: BoulderData['task'],
-): Pick<BoulderData, 'wagon' | 'boulder'> {
+): Pick<BoulderData, 'cart' | 'boulder'> {
   const piece = random.pickInteger(1, isEasy ? 2 : 5);
   return {
-    wagon: task === 'add' ? 10 - piece : piece,
+    cart: task === 'add' ? 10 - piece : piece,
     boulder: random.pickInteger(Math.max(3, piece + 1), isEasy ? 6 : 9),
   };
 }
@@ -68,9 +68,9 @@ function defineAcrossTenKind(
     id: `${task}-${unknown}`,
     standards: unknown === 'remainder' ? EXPLAINING : CALCULATING,
     generate: (request) => {
-      const { wagon, boulder } = pickOnesDigits(request, task);
+      const { cart, boulder } = pickOnesDigits(request, task);
       const tens = limit === 20 ? 0 : request.random.pickInteger(2, request.isEasy ? 3 : 8);
-      return createAcrossTenItem({ task, unknown, boulder, wagon: 10 * tens + wagon });
+      return createAcrossTenItem({ task, unknown, boulder, cart: 10 * tens + cart });
     },
   };
 }
@@ -84,12 +84,12 @@ const twoDigitBoulder: Kind = {
     const ones = pickOnesDigits(request, task);
     const boulderTens = random.pickInteger(1, isEasy ? 1 : 3);
     const extraTens = random.pickInteger(1, isEasy ? 2 : 8 - boulderTens);
-    const wagonTens = task === 'add' ? extraTens : boulderTens + 1 + extraTens;
+    const cartTens = task === 'add' ? extraTens : boulderTens + 1 + extraTens;
     return createAcrossTenItem({
       task,
       unknown: 'result',
       boulder: 10 * boulderTens + ones.boulder,
-      wagon: 10 * wagonTens + ones.wagon,
+      cart: 10 * cartTens + ones.cart,
     });
   },
 };
@@ -107,12 +107,11 @@ function findSlipId(
   }
   if (!doesFit) return 'ten-missed';
   if (data.unknown === 'remainder') {
-    if (value === applyToWagon(data, data.boulder)) return 'result-after-equals';
+    if (value === applyToCart(data, data.boulder)) return 'result-after-equals';
     return value === data.boulder ? 'piece-used-twice' : undefined;
   }
-  if (value === applyToWagon(data, loaded) || value === applyToWagon(data, remainder))
-    return 'piece-left-out';
-  return value === applyToWagon(data, loaded + data.boulder) ? 'piece-used-twice' : undefined;
+  if (value === applyToCart(data, loaded) || value === applyToCart(data, remainder)) return 'piece-left-out';
+  return value === applyToCart(data, loaded + data.boulder) ? 'piece-used-twice' : undefined;
 }
 
 function judgeMove(data: BoulderData, { cutIndex, isSplit, digits }: BoulderMove): Verdict {
@@ -175,7 +174,7 @@ export const rules: GameRules<BoulderData, BoulderMove> = {
         'Put 9 crackers on a plate and 6 in your child’s hand. Fill the plate to ten. Are there still 6 in the hand? Say it together: 9 + 6 is 10 + 5.',
     },
     'ten-missed': {
-      hint: 'That piece does not get the wagon to a ten. Look at the ones on the wagon before you aim.',
+      hint: 'That piece does not get the cart to a ten. Look at the ones on the cart before you aim.',
       description: 'Breaking off a piece that does not reach a ten',
       activity:
         'Cut an egg carton down to ten cups and fill some with pasta. How many more fill it? Try again with the lid closed, then peek.',
@@ -193,7 +192,7 @@ export const rules: GameRules<BoulderData, BoulderMove> = {
         'Bundle dry spaghetti into tens and lay out 4 bundles. Is that 4 pieces? Count by tens, then open a bundle to check.',
     },
     'piece-miscounted': {
-      hint: 'That piece is not what the wagon needs. Count the crystals carefully before you smash.',
+      hint: 'That piece is not what the cart needs. Count the crystals carefully before you smash.',
       description: 'Miscounting the part to break off',
       activity:
         'Line up 9 raisins. Ask your child to touch and count 4, then split the line there with a spoon. How many are on each side?',

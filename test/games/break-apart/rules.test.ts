@@ -5,7 +5,7 @@ import { findCutIndex, getBoulderLayout, getCutOffset } from '../../../src/games
 import { listCrystals, type BoulderData } from '../../../src/games/boulder-smash/model';
 import { rules } from '../../../src/games/boulder-smash/rules';
 
-const createSum = (wagon, boulder): BoulderData => ({ task: 'add', wagon, boulder, unknown: 'result' });
+const createSum = (cart, boulder): BoulderData => ({ task: 'add', cart, boulder, unknown: 'result' });
 const createMove = (cutIndex, value) => ({ cutIndex, isSplit: true, digits: String(value) });
 
 describe('break-apart', () => {
@@ -59,7 +59,7 @@ describe('break-apart', () => {
     [43, -5],
     [63, -24],
     [0, 17],
-  ])('a wagon of %i changed by %i shows crystals worth the result', (given, change) => {
+  ])('a cart of %i changed by %i shows crystals worth the result', (given, change) => {
     const { tens, ones } = computeCargo(given, change);
     const countRemaining = (states) => states.filter((state) => state !== 'removed').length;
     expect(10 * countRemaining(tens) + countRemaining(ones)).toBe(given + change);

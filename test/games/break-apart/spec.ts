@@ -11,11 +11,11 @@ function solveQuestion(text: string) {
   const boulder = isPartners ? first : second;
   const result = isPartners ? first - second : first + sign * second;
   const tenCount = boulder > 10 ? Math.floor(boulder / 10) : 0;
-  const fitsWagon = (piece) => (isPartners ? piece === second : (first + sign * piece) % 10 === 0);
+  const fitsCart = (piece) => (isPartners ? piece === second : (first + sign * piece) % 10 === 0);
   const cutIndices = createRange(boulder - 9 * tenCount - 1, 1);
   const rightCutIndices = cutIndices.filter((cutIndex) => {
     const left = cutIndex + 9 * Math.min(cutIndex, tenCount);
-    return fitsWagon(left) || fitsWagon(boulder - left);
+    return fitsCart(left) || fitsCart(boulder - left);
   });
   return { answer: ten === undefined ? result : Math.abs(result - ten), cutIndices, rightCutIndices };
 }
@@ -56,6 +56,7 @@ export const spec: GameSpec<BoulderData, BoulderMove> = {
       for (let index = 0; index < Math.abs(distance); index++)
         await driver.tapElement(`Move the chisel ${distance > 0 ? 'right' : 'left'}`);
       await driver.tapElement('Smash!');
+      await driver.advanceTime(500);
     }
     await enterNumber(driver, isCorrect ? answer : answer - 1);
   },
