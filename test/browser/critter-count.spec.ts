@@ -46,3 +46,15 @@ test("Critter Count: a worm's nose is drawn on the ruler's mark for its length",
   const { x, width } = await worm.boundingBox();
   expect(x + width).toBeCloseTo(mark.x, 0);
 });
+
+test('Critter Count: a bunch dragged to the catapult loads five, and a tap puts one back', async ({
+  page,
+}) => {
+  const driver = await openQuestion(page, 'graphs', 2, /^How many/);
+  await pauseClock(page);
+
+  await driver.dragElement('Catch 5 berries', /^Berries loaded/);
+  await driver.tapElement(/^Berries loaded: 5/);
+
+  await expect(page.getByLabel(/^Berries loaded: 4/)).toBeVisible();
+});

@@ -5,7 +5,7 @@ import { AnimatedView } from '../../components/AnimatedView';
 import { Picture } from '../../components/Picture';
 import { createRange, getElement } from '../../engine/arrays';
 import { ROUND_ITEM_COUNT } from '../../engine/sessions';
-import { getFrameStyle } from '../kit/geometry';
+import { getFrameStyle, SCENE_WIDTH } from '../kit/geometry';
 import { Tween } from '../kit/Tween';
 
 const FLOWERS = [sunflower, tulip, rose];
@@ -16,10 +16,10 @@ function getFlowerX(index: number): number {
   return 22 + index * 35;
 }
 
-/** The round's trace: a seedling blooms for each solved item, and the butterfly moves on to the next. */
-export function FlowerBed({ solvedCount }: { solvedCount: number }): ReactNode {
+/** The round's trace: a seedling blooms for each solved item, and the butterfly moves on. It stays above `bottomY`. */
+export function FlowerBed({ solvedCount, bottomY }: { solvedCount: number; bottomY: number }): ReactNode {
   return (
-    <>
+    <Tween frame={{ x: 0, y: Math.min(0, bottomY - SOIL_Y), width: SCENE_WIDTH, height: SOIL_Y }}>
       <Picture source={fence} style={getFrameStyle(FENCE_FRAME)} />
       {createRange(ROUND_ITEM_COUNT).map((index) => {
         const hasBloomed = index < solvedCount;
@@ -55,6 +55,6 @@ export function FlowerBed({ solvedCount }: { solvedCount: number }): ReactNode {
           <Picture source={butterfly} size={32} />
         </AnimatedView>
       </Tween>
-    </>
+    </Tween>
   );
 }

@@ -1,34 +1,33 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { vine } from '../../assets/art/critter-count';
-import { AnimatedView } from '../../components/AnimatedView';
+import { garland } from '../../assets/art/critter-count';
 import { Picture } from '../../components/Picture';
 import { createRange } from '../../engine/arrays';
-import { palette, radii, shadows } from '../../styles/theme';
+import { palette, radii } from '../../styles/theme';
 import { Box } from '../kit/Box';
-import { getFrameStyle, type Frame } from '../kit/geometry';
-import { useSceneState } from '../kit/SceneContext';
+import { getFrameStyle, SCENE_WIDTH, type Frame } from '../kit/geometry';
 import { SceneText } from '../kit/SceneText';
-import { FOOTER_HEIGHT, getColumnFrame, getValueY, type GraphLayout } from './layout';
+import { getColumnFrame, getValueY, type GraphLayout } from './layout';
 import type { Column, GraphData } from './model';
 import { SPECIES_ART } from './species';
 import { TallyMarks } from './Tally';
 
 const WOOD_COLOR = '#8A5426';
 const TITLE = { width: 150, height: 24 };
-const VINE_SIZE = 54;
+const POST_COLOR = '#F0CB8E';
 
 function ColumnSign({
   column: { species, inches },
   frame,
   tallyCount,
+  hasPicture,
 }: {
   column: Column;
   frame: Frame;
   tallyCount: number;
+  hasPicture: boolean;
 }): ReactNode {
-  const { phase } = useSceneState();
   if (inches !== undefined) {
     return (
       <SceneText size={20} style={getFrameStyle({ ...frame, y: frame.y + 6, height: 25 })}>
@@ -39,12 +38,10 @@ function ColumnSign({
   return (
     <Box frame={frame} label={tallyCount > 0 ? `Tally for ${species}s: ${tallyCount}` : undefined}>
       <View style={styles.signRow}>
-        <AnimatedView animation={phase === 'right' ? 'jump' : null}>
-          <Picture source={SPECIES_ART[species].picture} size={29} />
-        </AnimatedView>
-        {tallyCount > 0 && <TallyMarks count={tallyCount} />}
+        {hasPicture && <Picture source={SPECIES_ART[species].picture} size={26} />}
+        <SceneText font="heading" size={hasPicture ? 12 : 15}>{`${species}s`}</SceneText>
       </View>
-      <SceneText font="heading" size={12}>{`${species}s`}</SceneText>
+      {tallyCount > 0 && <TallyMarks count={tallyCount} />}
     </Box>
   );
 }
@@ -56,35 +53,41 @@ interface GraphBoardProps {
   tallyCounts?: number[];
 }
 
-/** The empty graph: its title, scale, grid and column signs. */
+/** The empty graph, as a trellis in a planter: its title, scale, grid and column signs. */
 export function GraphBoard({
   data: { graphType, columns, rowCount },
   layout,
   tallyCounts,
 }: GraphBoardProps): ReactNode {
-  const { board, plot, columnWidth } = layout;
+  const { board, plot, columnWidth, footerHeight } = layout;
   const baselineY = getValueY(layout, 0);
   const isLinePlot = graphType === 'line-plot';
   const gridLines = createRange(rowCount, 1).map(
     (value) => `M${plot.x} ${getValueY(layout, value)}h${plot.width}`,
   );
-  const dividers = createRange(columns.length + 1).map(
-    (index) => `M${plot.x + index * columnWidth} ${plot.y}v${plot.height}`,
-  );
   const ticks = columns.map((_, index) => `M${plot.x + (index + 0.5) * columnWidth} ${baselineY - 3}v10`);
   return (
     <>
-      <Box frame={board} style={styles.board}>
-        <View style={styles.footer}>
-          {isLinePlot && (
-            <SceneText font="heading" size={14}>
-              Length in inches
-            </SceneText>
-          )}
-        </View>
-      </Box>
       <Box
-        frame={{ x: board.x + (board.width - TITLE.width) / 2, y: board.y - 9, ...TITLE }}
+        frame={{ ...board, height: baselineY - board.y }}
+        style={[styles.trellis, { borderLeftWidth: plot.x - board.x - 2 }]}
+      />
+      <Box
+        frame={{ x: board.x - 3, y: baselineY, width: board.width + 6, height: footerHeight }}
+        style={styles.planter}
+      >
+        {isLinePlot && (
+          <SceneText font="heading" size={14}>
+            Length in inches
+          </SceneText>
+        )}
+      </Box>
+      <Picture
+        source={garland}
+        style={getFrameStyle({ x: 0, y: board.y - 20, width: SCENE_WIDTH, height: 40 })}
+      />
+      <Box
+        frame={{ x: board.x + (board.width - TITLE.width) / 2, y: board.y - 14, ...TITLE }}
         style={styles.title}
       >
         <SceneText font="heading" size={15} color={palette.white}>
@@ -98,7 +101,7 @@ export function GraphBoard({
           viewBox={`${board.x} ${board.y} ${board.width} ${board.height}`}
         >
           {!isLinePlot && (
-            <Path d={[...gridLines, ...dividers].join('')} stroke="#A08A62" strokeWidth={1.2} />
+            <Path d={gridLines.join('')} stroke="#9A7A48" strokeWidth={graphType === 'picture' ? 3 : 1.4} />
           )}
           <Path
             d={`M${plot.x} ${baselineY}h${plot.width}${isLinePlot ? ticks.join('') : ''}`}
@@ -107,14 +110,16 @@ export function GraphBoard({
             strokeLinecap="round"
           />
         </Svg>
-        <Picture source={vine} size={VINE_SIZE} style={styles.vine} />
       </Box>
       {graphType === 'bar' &&
         createRange(rowCount + 1).map((value) => (
           <SceneText
             key={value}
             size={15}
-            style={getFrameStyle({ x: plot.x - 26, y: getValueY(layout, value) - 10, width: 26, height: 20 })}
+            style={[
+              getFrameStyle({ x: plot.x - 28, y: getValueY(layout, value) - 10, width: 24, height: 20 }),
+              styles.scaleNumber,
+            ]}
           >
             {value}
           </SceneText>
@@ -123,8 +128,9 @@ export function GraphBoard({
         <ColumnSign
           key={index}
           column={column}
-          frame={{ ...getColumnFrame(layout, index), y: baselineY + 1, height: FOOTER_HEIGHT - 5 }}
+          frame={{ ...getColumnFrame(layout, index), y: baselineY + 1, height: footerHeight - 3 }}
           tallyCount={tallyCounts?.[index] ?? 0}
+          hasPicture={graphType === 'picture'}
         />
       ))}
     </>
@@ -132,23 +138,21 @@ export function GraphBoard({
 }
 
 const styles = StyleSheet.create({
-  board: {
+  trellis: {
+    borderRightWidth: 8,
+    borderColor: POST_COLOR,
+    backgroundColor: 'rgba(244, 255, 222, 0.6)',
+    boxShadow: `0 0 0 2px ${WOOD_COLOR}`,
+  },
+  planter: {
     justifyContent: 'flex-end',
-    borderRadius: radii.medium,
-    borderWidth: 4,
+    borderWidth: 2,
+    borderBottomLeftRadius: radii.medium,
+    borderBottomRightRadius: radii.medium,
     borderColor: WOOD_COLOR,
-    backgroundColor: '#FFFBEE',
-    boxShadow: shadows.raised,
+    backgroundColor: '#F2B279',
   },
-  footer: {
-    alignSelf: 'stretch',
-    justifyContent: 'flex-end',
-    height: FOOTER_HEIGHT - 4,
-    borderBottomLeftRadius: 12,
-    borderBottomRightRadius: 12,
-    backgroundColor: '#F3D9A8',
-  },
+  scaleNumber: { borderRadius: radii.small, backgroundColor: POST_COLOR },
   title: { borderRadius: radii.small, backgroundColor: WOOD_COLOR },
-  vine: { position: 'absolute', top: -14, right: -8 },
   signRow: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 });

@@ -1,14 +1,18 @@
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import type { AnimationName } from '../../components/animations';
 import { Icon } from '../../components/Icon';
 import { createRange, getElement } from '../../engine/arrays';
 import { palette, radii } from '../../styles/theme';
 import { Box } from '../kit/Box';
 import { useSceneState } from '../kit/SceneContext';
+import type { Phase } from '../types';
 import { BarColumn } from './BarColumn';
-import { FOOTER_HEIGHT, getColumnFrame, getValueY, type GraphLayout } from './layout';
+import { getColumnFrame, getValueY, type GraphLayout } from './layout';
 import { isBarGiven, isColumnWrong, type GraphData, type GraphMove, type Species } from './model';
 import { StackColumn } from './StackColumn';
+
+const REACTIONS: Partial<Record<Phase, AnimationName>> = { right: 'jump', wrong: 'wobble' };
 
 function listEntries(
   { task, columns, critters }: GraphData,
@@ -47,6 +51,8 @@ export function GraphColumns({
     const value = getElement(move.barHeights, index);
     const isFocused = focus === `column-${index}`;
     const isWrong = phase === 'wrong' && isColumnWrong(data, move, index);
+    const isInvolved = data.task !== 'read' || data.segments.some(({ columnIndex }) => columnIndex === index);
+    const reaction = isInvolved ? (REACTIONS[phase] ?? null) : null;
     const isBar = data.graphType === 'bar';
     return (
       <Fragment key={index}>
@@ -56,7 +62,8 @@ export function GraphColumns({
             columnIndex={index}
             value={value}
             layout={layout}
-            isValueShown={phase !== 'asking'}
+            isValueShown={phase === 'right' || (phase !== 'asking' && !isBarGiven(data, index))}
+            reaction={reaction}
             onPull={isBarGiven(data, index) ? undefined : (height) => onPull(index, height)}
           />
         ) : (
@@ -65,6 +72,7 @@ export function GraphColumns({
             columnIndex={index}
             entries={listEntries(data, move, index)}
             layout={layout}
+            reaction={reaction}
             isOpen={move.heldCritterIndex !== null}
             onPress={data.task === 'sort' ? () => onPress(index) : undefined}
           />
@@ -82,7 +90,7 @@ export function GraphColumns({
         )}
         {(isFocused || isWrong) && (
           <Box
-            frame={{ ...frame, y: frame.y - 4, height: frame.height + FOOTER_HEIGHT + 2 }}
+            frame={{ ...frame, y: frame.y - 4, height: frame.height + layout.footerHeight + 2 }}
             style={[styles.outline, isWrong && styles.wrongOutline]}
           >
             {isWrong && (

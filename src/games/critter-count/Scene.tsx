@@ -1,19 +1,19 @@
-import type { ReactNode } from 'react';
-import { backdrop, basket, net } from '../../assets/art/critter-count';
+import { Fragment, type ReactNode } from 'react';
+import { backdrop, net } from '../../assets/art/critter-count';
 import { Picture } from '../../components/Picture';
 import { getElement } from '../../engine/arrays';
-import { AnswerSign } from '../kit/AnswerSign';
+import { Box } from '../kit/Box';
 import { Burst } from '../kit/Burst';
 import { containsPoint, getCenter, type Point } from '../kit/geometry';
 import { GuideHand } from '../kit/GuideHand';
 import { SceneButton } from '../kit/SceneButton';
-import { SceneKeypad } from '../kit/SceneKeypad';
 import { ScenePet } from '../kit/ScenePet';
 import { useSceneLayout } from '../kit/Stage';
 import { Tween } from '../kit/Tween';
 import { useSoundEffect } from '../kit/useSoundEffect';
 import type { GameView, SceneProps } from '../types';
-import { Counters } from './Counters';
+import { Brook } from './Brook';
+import { Catapult } from './Catapult';
 import { FlowerBed } from './FlowerBed';
 import { GraphBoard } from './GraphBoard';
 import { GraphColumns } from './GraphColumns';
@@ -27,14 +27,14 @@ import {
   type GraphLayout,
 } from './layout';
 import { Meadow } from './Meadow';
-import { placeCritter, releaseTopCritter, type GraphData, type GraphMove } from './model';
+import { MAX_BERRY_COUNT, placeCritter, releaseTopCritter, type GraphData, type GraphMove } from './model';
 import { TallyChart } from './Tally';
 import { WormBench } from './WormBench';
 
 type Props = SceneProps<GraphData, GraphMove>;
 
 const PET = { width: 62, height: 74 };
-const PROP_SIZE = 58;
+const NET_SIZE = 66;
 
 function Guide({ data, move, layout }: { data: GraphData; move: GraphMove; layout: GraphLayout }): ReactNode {
   const meadowCenter = getCenter(getMeadowFrame(data, layout));
@@ -140,57 +140,60 @@ function GraphArea({
 
 function Scene({ item, itemIndex, move, phase, focus, solvedCount, onChange, onCommit }: Props): ReactNode {
   const { sceneHeight } = useSceneLayout();
+  const playEffect = useSoundEffect();
   const { data } = item;
   const layout = computeGraphLayout(data, sceneHeight);
   const isReading = data.task === 'read';
-  const petFrame = isReading
-    ? { x: 285, y: sceneHeight - 318, ...PET }
-    : { x: 8, y: sceneHeight - 77, ...PET };
-  const propPosition = isReading ? { x: 287, y: sceneHeight - 266 } : { x: 58, y: sceneHeight - 72 };
-  const propFrame = { ...propPosition, width: PROP_SIZE, height: PROP_SIZE };
+  const catchBerries = (caughtCount: number): void => {
+    const berryCount = move.berryCount + caughtCount;
+    playEffect(berryCount <= MAX_BERRY_COUNT ? 'pop' : 'thud');
+    if (berryCount <= MAX_BERRY_COUNT) onChange({ ...move, berryCount });
+  };
 
   return (
     <>
-      <FlowerBed solvedCount={solvedCount} />
-      <GraphArea key={itemIndex} item={item} move={move} focus={focus} layout={layout} onChange={onChange} />
-      <Tween frame={petFrame} durationMs={400}>
-        <ScenePet width={PET.width} />
-      </Tween>
-      <Tween frame={propFrame} rotation={move.heldCritterIndex === null ? 0 : -30} durationMs={400}>
-        <Picture source={isReading ? basket : net} size={PROP_SIZE} />
-      </Tween>
-      {isReading ? (
-        <>
-          <Counters
-            data={data}
-            layout={layout}
-            count={Number(move.digits)}
-            origin={getCenter(propFrame)}
-            isShown={phase !== 'asking' && move.digits !== ''}
-          />
-          <AnswerSign frame={{ x: 276, y: sceneHeight - 203, width: 80, height: 60 }} text={move.digits} />
-          <SceneKeypad
-            value={move.digits}
-            maxLength={2}
-            onChange={(digits) => onChange({ ...move, digits })}
-            onSubmit={() => onCommit(move)}
-          />
-        </>
-      ) : (
-        <>
-          <SceneButton
-            label="Done!"
-            icon="checkmark-sharp"
-            soundEffect={null}
-            frame={{ x: 130, y: sceneHeight - 71, width: 180, height: 64 }}
-            onPress={() => onCommit(move)}
-          />
-          <Guide data={data} move={move} layout={layout} />
-        </>
+      <FlowerBed solvedCount={solvedCount} bottomY={layout.board.y - 8} />
+      <Fragment key={itemIndex}>
+        <GraphArea item={item} move={move} focus={focus} layout={layout} onChange={onChange} />
+        {isReading && (
+          <>
+            <Brook onCatch={catchBerries} />
+            <Catapult
+              data={data}
+              layout={layout}
+              berryCount={move.berryCount}
+              onUnload={() => onChange({ ...move, berryCount: move.berryCount - 1 })}
+            />
+          </>
+        )}
+      </Fragment>
+      {!isReading && (
+        // The net twirls once for each catch.
+        <Tween
+          frame={{ x: 52, y: sceneHeight - 78, width: NET_SIZE, height: NET_SIZE }}
+          rotation={360 * move.caughtCritters.flat().length}
+        >
+          <Picture source={net} size={NET_SIZE} />
+        </Tween>
       )}
+      <Box frame={{ x: 4, y: sceneHeight - 77, ...PET }}>
+        <ScenePet width={PET.width} />
+      </Box>
+      <SceneButton
+        label={isReading ? 'Fling!' : 'Done!'}
+        icon={isReading ? 'arrow-up' : 'checkmark-sharp'}
+        soundEffect={isReading ? 'whoosh' : null}
+        frame={{
+          ...(isReading ? { x: 236, width: 118 } : { x: 130, width: 180 }),
+          y: sceneHeight - 71,
+          height: 64,
+        }}
+        onPress={() => onCommit(move)}
+      />
+      {!isReading && <Guide data={data} move={move} layout={layout} />}
       <Burst center={getCenter(layout.plot)} size={240} isActive={phase === 'right'} />
     </>
   );
 }
 
-export const view: GameView<GraphData, GraphMove> = { Scene, backdrop, playOutMs: 1300 };
+export const view: GameView<GraphData, GraphMove> = { Scene, backdrop, playOutMs: 1800 };

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AnimatedView } from '../../components/AnimatedView';
+import type { AnimationName } from '../../components/animations';
 import { Picture } from '../../components/Picture';
 import { formatCount } from '../../engine/words';
 import { palette, radii } from '../../styles/theme';
 import { Box } from '../kit/Box';
 import { SceneText } from '../kit/SceneText';
 import { TapTarget } from '../kit/TapTarget';
-import { FOOTER_HEIGHT, getColumnFrame, type GraphLayout } from './layout';
+import { getColumnFrame, type GraphLayout } from './layout';
 import type { Column, Species } from './model';
 import { formatInches } from './phrases';
 import { SPECIES_ART } from './species';
@@ -20,6 +21,7 @@ interface StackColumnProps {
   layout: GraphLayout;
   /** True while the child holds a critter. */
   isOpen: boolean;
+  reaction: AnimationName | null;
   /** Omit for a column that is given. */
   onPress?(): void;
 }
@@ -31,6 +33,7 @@ export function StackColumn({
   entries,
   layout,
   isOpen,
+  reaction,
   onPress,
 }: StackColumnProps): ReactNode {
   const frame = getColumnFrame(layout, columnIndex);
@@ -44,9 +47,14 @@ export function StackColumn({
     <>
       <Box frame={frame} label={onPress ? undefined : label} style={styles.stack}>
         {entries.map((entry, row) => (
-          <AnimatedView key={row} animation={onPress ? 'popIn' : null} style={[styles.cell, cellSize]}>
+          <AnimatedView
+            key={row}
+            animation={reaction ?? 'popIn'}
+            delayMs={reaction ? row * 70 : 0}
+            style={[styles.cell, cellSize]}
+          >
             {inches === undefined ? (
-              <Picture source={SPECIES_ART[entry].picture} size={symbolSize} />
+              <Picture source={SPECIES_ART[entry].picture} size={symbolSize * 1.22} style={styles.critter} />
             ) : (
               <SceneText
                 font="heading"
@@ -66,7 +74,7 @@ export function StackColumn({
       {onPress && (
         <TapTarget
           label={label}
-          frame={{ ...frame, height: frame.height + FOOTER_HEIGHT }}
+          frame={{ ...frame, height: frame.height + layout.footerHeight }}
           soundEffect={null}
           onPress={onPress}
         />
@@ -78,6 +86,8 @@ export function StackColumn({
 const styles = StyleSheet.create({
   stack: { flexDirection: 'column-reverse', justifyContent: 'flex-start' },
   cell: { alignItems: 'center', justifyContent: 'center' },
+  // The artwork has empty space above the critter, which may overlap the next row.
+  critter: { position: 'absolute', bottom: 0 },
   // The line box is taller than a row, and would be clipped to it in the normal flow.
   mark: { position: 'absolute' },
   openCell: {

@@ -75,7 +75,7 @@ export function generatePictureGraph({ random, isEasy }: ItemRequest): Content {
 }
 
 export function generatePictureReading(request: ItemRequest): Content {
-  return createValueItem('picture', pickColumns(request, 7), request.random.pickInteger(0, COLUMN_COUNT - 1));
+  return createValueItem('picture', pickColumns(request, 6), request.random.pickInteger(0, COLUMN_COUNT - 1));
 }
 
 export function generateCatchAndPull({ random, isEasy }: ItemRequest): Content {

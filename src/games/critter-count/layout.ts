@@ -2,16 +2,25 @@ import { createRange } from '../../engine/arrays';
 import { clampValue, MESSAGE_CLEARANCE, SCENE_WIDTH, type Frame, type Point } from '../kit/geometry';
 import type { GraphData, Segment } from './model';
 
-export const FOOTER_HEIGHT = 54;
+/** The critter that stands on top of a bar. */
+export const RIDER_SIZE = 54;
 export const WORM_BENCH_HEIGHT = 88;
 /** Scene units per inch, for the worms and their ruler. */
 export const INCH_WIDTH = 44;
 const MARGIN = 6;
-const TITLE_HEIGHT = 22;
-const AXIS_WIDTH = 30;
-const READING_BOARD_WIDTH = 266;
-/** Height of the controls under the board. */
-const CONTROLS_HEIGHT = { keypad: 143, button: 77 };
+const AXIS_WIDTH = 32;
+const BUTTON_ROW_HEIGHT = 77;
+const BROOK_HEIGHT = 60;
+/** Space above the top grid line, and for the labels under the baseline. */
+const INSETS = {
+  picture: { top: 16, bottom: 40 },
+  bar: { top: 46, bottom: 28 },
+  'line-plot': { top: 16, bottom: 50 },
+};
+/** For a bar graph of caught critters, which has tallies under it and never reaches its top row. */
+const TALLIED_INSETS = { top: 26, bottom: 50 };
+/** Where a berry lands across a column: before a critter's mouth, on a bar, or beside an X. */
+const BERRY_X_FRACTIONS = { picture: 0.12, bar: 0.5, 'line-plot': 0.8 };
 
 export interface GraphLayout {
   board: Frame;
@@ -20,29 +29,39 @@ export interface GraphLayout {
   columnWidth: number;
   rowHeight: number;
   rowCount: number;
+  footerHeight: number;
+  berryXFraction: number;
 }
 
 function getBoardTop({ graphType, critters, hasTallyChart }: GraphData, sceneHeight: number): number {
   if (graphType === 'line-plot' && critters.length > 0) return 0.7 * sceneHeight - 86;
   if (critters.length > 0) return 0.55 * sceneHeight - 60;
-  return hasTallyChart ? 0.2 * sceneHeight + 70 : 0.2 * sceneHeight - 6;
+  if (hasTallyChart) return 0.2 * sceneHeight + 70;
+  // A bar graph's top inset holds no math, so a hint may cover it.
+  return 0.3 * sceneHeight - (graphType === 'bar' ? 102 : 84);
+}
+
+export function getBrookFrame(sceneHeight: number): Frame {
+  return {
+    x: 0,
+    y: sceneHeight - BUTTON_ROW_HEIGHT - BROOK_HEIGHT - 3,
+    width: SCENE_WIDTH,
+    height: BROOK_HEIGHT,
+  };
 }
 
 export function computeGraphLayout(data: GraphData, sceneHeight: number): GraphLayout {
-  const isReading = data.task === 'read';
   const y = getBoardTop(data, sceneHeight);
-  const board = {
-    x: MARGIN,
-    y,
-    width: isReading ? READING_BOARD_WIDTH : SCENE_WIDTH - 2 * MARGIN,
-    height: sceneHeight - y - (isReading ? CONTROLS_HEIGHT.keypad : CONTROLS_HEIGHT.button),
-  };
+  const bottom = data.task === 'read' ? getBrookFrame(sceneHeight).y - 2 : sceneHeight - BUTTON_ROW_HEIGHT;
+  const board = { x: MARGIN, y, width: SCENE_WIDTH - 2 * MARGIN, height: bottom - y };
+  const hasTallies = data.task === 'pull' && data.critters.length > 0;
+  const insets = hasTallies ? TALLIED_INSETS : INSETS[data.graphType];
   const leftInset = data.graphType === 'bar' ? AXIS_WIDTH : 10;
   const plot = {
     x: board.x + leftInset,
-    y: y + TITLE_HEIGHT,
+    y: y + insets.top,
     width: board.width - leftInset - 10,
-    height: board.height - TITLE_HEIGHT - FOOTER_HEIGHT,
+    height: board.height - insets.top - insets.bottom,
   };
   return {
     board,
@@ -50,6 +69,8 @@ export function computeGraphLayout(data: GraphData, sceneHeight: number): GraphL
     columnWidth: plot.width / data.columns.length,
     rowHeight: plot.height / data.rowCount,
     rowCount: data.rowCount,
+    footerHeight: insets.bottom,
+    berryXFraction: BERRY_X_FRACTIONS[data.graphType],
   };
 }
 
@@ -71,15 +92,21 @@ export function snapBarHeight(layout: GraphLayout, y: number): number {
   return clampValue(Math.round((getValueY(layout, 0) - y) / layout.rowHeight), 0, layout.rowCount);
 }
 
-/** Lays `count` counters along `segments`, one per row. Extra ones continue up the last column to the top. */
-export function listCounterCenters(layout: GraphLayout, segments: Segment[], count: number): Point[] {
-  return segments
-    .flatMap(({ columnIndex, start, end }, index) => {
-      const rows = createRange((index === segments.length - 1 ? layout.rowCount : end) - start, start);
-      const x = getColumnFrame(layout, columnIndex).x + layout.columnWidth / 2;
-      return rows.map((row) => ({ x, y: getValueY(layout, row + 0.5) }));
-    })
-    .slice(0, count);
+/** Where `berryCount` flung berries land: one on each row of `segments`, and the rest in the brook. */
+export function listBerryTargets(
+  layout: GraphLayout,
+  segments: Segment[],
+  berryCount: number,
+  brook: Frame,
+): Point[] {
+  const rowTargets = segments.flatMap(({ columnIndex, start, end }) => {
+    const x = getColumnFrame(layout, columnIndex).x + layout.columnWidth * layout.berryXFraction;
+    return createRange(end - start, start).map((row) => ({ x, y: getValueY(layout, row + 0.5) }));
+  });
+  return createRange(berryCount).map(
+    (index) =>
+      rowTargets[index] ?? { x: 18 + (index - rowTargets.length) * 18, y: brook.y + brook.height - 12 },
+  );
 }
 
 export function snapColumnIndex({ plot, columnWidth }: GraphLayout, x: number): number {

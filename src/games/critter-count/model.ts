@@ -25,7 +25,7 @@ export interface Segment {
 }
 
 export interface GraphData {
-  /** `sort`: put each critter in a column. `pull`: set the bars. `read`: key in a number. */
+  /** `sort`: put each critter in a column. `pull`: set the bars. `read`: fling that many berries. */
   task: 'sort' | 'pull' | 'read';
   graphType: 'picture' | 'bar' | 'line-plot';
   columns: Column[];
@@ -46,8 +46,10 @@ export interface GraphMove {
   caughtCritters: number[][];
   heldCritterIndex: number | null;
   barHeights: number[];
-  digits: string;
+  berryCount: number;
 }
+
+export const MAX_BERRY_COUNT = 20;
 
 export function isBarGiven({ task, missingColumnIndex }: GraphData, columnIndex: number): boolean {
   return task === 'read' || (missingColumnIndex !== undefined && missingColumnIndex !== columnIndex);
@@ -58,7 +60,7 @@ export function createInitialMove(data: GraphData): GraphMove {
     caughtCritters: data.columns.map(() => []),
     heldCritterIndex: null,
     barHeights: data.columns.map(({ count }, index) => (isBarGiven(data, index) ? count : 0)),
-    digits: '',
+    berryCount: 0,
   };
 }
 

@@ -14,7 +14,7 @@ import { formatColumn, formatColumns, formatInches } from './phrases';
 
 type Content = ItemContent<GraphData, GraphMove>;
 
-const ROW_COUNTS: Record<GraphData['graphType'], number> = { picture: 7, bar: 10, 'line-plot': 6 };
+const ROW_COUNTS: Record<GraphData['graphType'], number> = { picture: 6, bar: 10, 'line-plot': 5 };
 
 interface Question extends Pick<GraphData, 'graphType' | 'columns' | 'segments'> {
   text: string;
@@ -37,7 +37,8 @@ function createReadItem({ text, hint, columnIndices, conclusion, ...fields }: Qu
   const { graphType, columns, segments } = fields;
   const data = createData({ task: 'read', rowCount: ROW_COUNTS[graphType], ...fields });
   const move = createInitialMove(data);
-  const answer = String(countSegmentRows(segments));
+  const berryCount = countSegmentRows(segments);
+  const answer = String(berryCount);
   const readColumns = columnIndices.map((index) => getElement(columns, index));
   const readingSteps = columnIndices.map((index): Step<GraphMove> => ({
     text: describeReading(graphType, getElement(columns, index)),
@@ -45,10 +46,10 @@ function createReadItem({ text, hint, columnIndices, conclusion, ...fields }: Qu
     focus: `column-${index}`,
   }));
   return {
-    text,
+    text: `${text} Fling that many!`,
     summary: `A graph shows ${formatColumns(readColumns)}. ${text}`,
     hint,
-    steps: [...readingSteps, { text: conclusion, move: { ...move, digits: answer } }],
+    steps: [...readingSteps, { text: conclusion, move: { ...move, berryCount } }],
     answer,
     mathKey: `${readColumns.map(({ count }) => count).join()} gives ${answer}`,
     data,
@@ -107,7 +108,7 @@ export function createCompareItem(columns: Column[], subjectIndex: number, other
     graphType: 'bar',
     columns,
     columnIndices: [subjectIndex, otherIndex],
-    segments: [{ columnIndex: comparison === 'more' ? otherIndex : subjectIndex, start, end }],
+    segments: [{ columnIndex: comparison === 'more' ? subjectIndex : otherIndex, start, end }],
     text: `How many ${comparison} ${subject.species}s than ${other.species}s did we see?`,
     hint: 'Start at the top of the shorter bar. Count up until you are level with the taller bar.',
     conclusion: `Count up from ${start} to ${end}. That is ${formatCount(end - start, `${comparison} ${subject.species}`)}. ${end} − ${start} = ${end - start}.`,

@@ -1,6 +1,7 @@
 import type { Frame, Point } from '../kit/geometry';
 
 export const CRITTER_SIZE = 56;
+const LANE_PADDING = 10;
 
 export interface Route {
   /** The range of the critter's top left corner. */
@@ -25,6 +26,18 @@ export function createRoute(index: number, critterCount: number, meadow: Frame):
       y: (index % 3 === 0 ? 1 : -1) * (4 + ((index * 5) % 7)),
     },
   };
+}
+
+/** A route to and fro within one of `laneCount` side-by-side parts of `frame`, so that no two pieces meet. */
+export function createLaneRoute(laneIndex: number, laneCount: number, frame: Frame): Route {
+  const laneWidth = frame.width / laneCount;
+  const bounds = {
+    x: frame.x + laneIndex * laneWidth + LANE_PADDING,
+    y: frame.y,
+    width: laneWidth - CRITTER_SIZE - 2 * LANE_PADDING,
+    height: frame.height - CRITTER_SIZE,
+  };
+  return { bounds, start: { x: bounds.width / 2, y: 0 }, velocity: { x: 9 + 2 * laneIndex, y: 3 } };
 }
 
 function wrapValue(value: number, period: number): number {

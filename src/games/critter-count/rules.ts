@@ -29,10 +29,10 @@ function findValueSlipId({ slipValues }: GraphData, childValue: number): string 
   return slipValues.find(({ value }) => value === childValue)?.slipId;
 }
 
-function judgeReading(data: GraphData, digits: string): Verdict {
-  if (digits === '') return { outcome: 'incomplete', prompt: 'Tap the number keys first.' };
-  if (Number(digits) === countSegmentRows(data.segments)) return { outcome: 'right' };
-  return { outcome: 'wrong', childAnswer: digits, slipId: findValueSlipId(data, Number(digits)) };
+function judgeReading(data: GraphData, berryCount: number): Verdict {
+  if (berryCount === 0) return { outcome: 'incomplete', prompt: 'Catch some berries from the brook first.' };
+  if (berryCount === countSegmentRows(data.segments)) return { outcome: 'right' };
+  return { outcome: 'wrong', childAnswer: String(berryCount), slipId: findValueSlipId(data, berryCount) };
 }
 
 function findGraphSlipId(data: GraphData, heights: number[]): string | undefined {
@@ -42,7 +42,7 @@ function findGraphSlipId(data: GraphData, heights: number[]): string | undefined
 }
 
 function judgeMove(data: GraphData, move: GraphMove): Verdict {
-  if (data.task === 'read') return judgeReading(data, move.digits);
+  if (data.task === 'read') return judgeReading(data, move.berryCount);
   const heights = listColumnHeights(data, move);
   if (data.task === 'sort' && move.caughtCritters.flat().length < data.critters.length)
     return { outcome: 'incomplete', prompt: 'Someone is not on the graph yet. Catch them all!' };
@@ -67,7 +67,7 @@ function createRetryMove(data: GraphData, wrongMove: GraphMove): GraphMove {
   const caughtCritters = wrongMove.caughtCritters.map((indices, columnIndex) =>
     indices.filter((index) => belongsInColumn(data, index, columnIndex)),
   );
-  return { ...wrongMove, caughtCritters, digits: '' };
+  return { ...wrongMove, caughtCritters, berryCount: 0 };
 }
 
 const GRAPHING = ['2.MD.10'];

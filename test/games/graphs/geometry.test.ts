@@ -1,9 +1,10 @@
 import { createRange } from '../../../src/engine/arrays';
 import {
   computeGraphLayout,
+  getBrookFrame,
   getMeadowFrame,
   getValueY,
-  listCounterCenters,
+  listBerryTargets,
   snapBarHeight,
   snapColumnIndex,
 } from '../../../src/games/critter-count/layout';
@@ -39,9 +40,17 @@ describe.each([500, 700])('a bar graph in a scene %i high', (sceneHeight) => {
     expect([snapColumnIndex(layout, 0), snapColumnIndex(layout, 360)]).toEqual([0, 3]);
   });
 
-  test('stacks one counter too many past the taller bar', () => {
-    const centers = listCounterCenters(layout, [{ columnIndex: 0, start: 3, end: 5 }], 3);
-    expect(centers.map(({ y }) => y)).toEqual([3.5, 4.5, 5.5].map((value) => getValueY(layout, value)));
+  const brook = getBrookFrame(sceneHeight);
+  const targets = listBerryTargets(layout, [{ columnIndex: 0, start: 3, end: 5 }], 3, brook);
+
+  test('lands one berry on each row in question', () => {
+    expect(targets.slice(0, 2).map(({ y }) => y)).toEqual(
+      [3.5, 4.5].map((value) => getValueY(layout, value)),
+    );
+  });
+
+  test('drops an extra berry into the brook', () => {
+    expect(containsPoint(brook, targets[2])).toBe(true);
   });
 });
 

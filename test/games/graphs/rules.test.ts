@@ -11,14 +11,16 @@ const judgeChanges = ({ data }, changes) =>
   rules.judgeMove(data, { ...rules.createInitialMove(data), ...changes });
 
 test.each([
-  ['7', 'bar-for-difference'],
-  ['11', 'sum-for-difference'],
-])('%s for 7 bees against 4 ants is the %s slip', (digits, slipId) => {
-  expect(judgeChanges(createCompareItem(createColumns(7, 4), 0, 1), { digits })).toMatchObject({ slipId });
+  [7, 'bar-for-difference'],
+  [11, 'sum-for-difference'],
+])('%i for 7 bees against 4 ants is the %s slip', (berryCount, slipId) => {
+  expect(judgeChanges(createCompareItem(createColumns(7, 4), 0, 1), { berryCount })).toMatchObject({
+    slipId,
+  });
 });
 
 test('a difference that equals the shorter bar is right', () => {
-  expect(judgeChanges(createCompareItem(createColumns(8, 4), 0, 1), { digits: '4' }).outcome).toBe('right');
+  expect(judgeChanges(createCompareItem(createColumns(8, 4), 0, 1), { berryCount: 4 }).outcome).toBe('right');
 });
 
 test('a bar of 3 for "3 more" is the difference-for-bar slip', () => {

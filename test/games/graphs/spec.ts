@@ -1,6 +1,6 @@
 import { createRange, sumValues } from '../../../src/engine/arrays';
 import type { GraphData, GraphMove } from '../../../src/games/critter-count/model';
-import { enterNumber, parseNumbers, type GameSpec, type SceneDriver } from '../gameSpec';
+import { parseNumbers, type GameSpec, type SceneDriver } from '../gameSpec';
 
 /** Keyed by species, or by inches on a line plot. */
 type Counts = Record<string, number>;
@@ -46,7 +46,7 @@ function solveItem({ text, data }: { text: string; data: GraphData }): GraphMove
     caughtCritters,
     heldCritterIndex: null,
     barHeights,
-    digits: data.task === 'read' ? String(answerQuestion(text, counts)) : '',
+    berryCount: data.task === 'read' ? answerQuestion(text, counts) : 0,
   };
 }
 
@@ -96,6 +96,12 @@ async function pullBars(driver: SceneDriver, question: string, isCorrect: boolea
   }
 }
 
+async function flingBerries(driver: SceneDriver, berryCount: number) {
+  for (let index = 0; index < Math.floor(berryCount / 5); index++) await driver.tapElement('Catch 5 berries');
+  for (let index = 0; index < berryCount % 5; index++) await driver.tapElement('Catch 1 berry');
+  await driver.tapElement('Fling!');
+}
+
 export const spec: GameSpec<GraphData, GraphMove> = {
   listRightMoves: (shown) => {
     const move = solveItem(shown);
@@ -111,16 +117,15 @@ export const spec: GameSpec<GraphData, GraphMove> = {
     if (task === 'sort')
       return [{ ...move, caughtCritters: [...move.caughtCritters.slice(1), move.caughtCritters[0]] }];
     if (task === 'read')
-      return createRange(21)
-        .map(String)
-        .filter((digits) => digits !== move.digits)
-        .map((digits) => ({ ...move, digits }));
+      return createRange(20, 1)
+        .filter((berryCount) => berryCount !== move.berryCount)
+        .map((berryCount) => ({ ...move, berryCount }));
     return createRange(rowCount, 1)
       .filter((height) => height !== move.barHeights[missingColumnIndex])
       .map((height) => ({ ...move, barHeights: move.barHeights.with(missingColumnIndex, height) }));
   },
   createRandomMove: ({ data: { columns, critters, rowCount, missingColumnIndex } }, random) => {
-    const digits = String(random.pickInteger(1, 10));
+    const berryCount = random.pickInteger(1, 10);
     const columnIndices = critters.map(() => random.pickInteger(0, columns.length - 1));
     return {
       caughtCritters: columns.map((_, columnIndex) =>
@@ -130,7 +135,7 @@ export const spec: GameSpec<GraphData, GraphMove> = {
       barHeights: columns.map(({ count }, index) =>
         (missingColumnIndex ?? index) === index ? random.pickInteger(1, rowCount) : count,
       ),
-      digits,
+      berryCount,
     };
   },
   isInRange: ({ sourceLevel, data: { graphType, columns, critters, rowCount } }) =>
@@ -141,7 +146,7 @@ export const spec: GameSpec<GraphData, GraphMove> = {
   playItem: async (driver, isCorrect) => {
     const question = await driver.readQuestion();
     if (question.includes('How many'))
-      return enterNumber(
+      return flingBerries(
         driver,
         answerQuestion(question, await readCounts(driver, 'Bar|Column')) + (isCorrect ? 0 : 1),
       );
