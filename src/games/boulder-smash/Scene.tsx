@@ -1,7 +1,7 @@
 import { Fragment, type ReactNode } from 'react';
 import { backdrop } from '../../assets/art/boulder-smash';
 import { Burst } from '../kit/Burst';
-import { MESSAGE_CLEARANCE } from '../kit/geometry';
+import { MESSAGE_CLEARANCE, SCENE_WIDTH } from '../kit/geometry';
 import { GuideHand } from '../kit/GuideHand';
 import { SceneButton } from '../kit/SceneButton';
 import { SceneKeypad } from '../kit/SceneKeypad';
@@ -43,6 +43,8 @@ function Scene({
   // The pieces roll only after a commit, so that smashing and undoing cannot reveal which cut fits.
   const isRevealed = phase === 'right' || phase === 'wrong' || phase === 'solution';
   const split = isRevealed && move.isSplit ? splitBoulder(data, move.cutIndex) : null;
+  // Over the larger piece, where it cannot cover a numeral.
+  const undoButtonX = chiselTip.x > SCENE_WIDTH / 2 ? 4 : SCENE_WIDTH - 52;
   const isCalculation = data.task !== 'partners';
 
   return (
@@ -81,7 +83,7 @@ function Scene({
               variant="neutral"
               isLabelHidden
               soundEffect="undo"
-              frame={{ x: 4, y: MESSAGE_CLEARANCE, width: 48, height: 48 }}
+              frame={{ x: undoButtonX, y: MESSAGE_CLEARANCE, width: 48, height: 48 }}
               onPress={() => onChange({ ...move, isSplit: false, digits: '' })}
             />
           )}

@@ -90,7 +90,7 @@ export function BarColumn({
         </AnimatedView>
         {(isValueShown || onPull) && (
           <Box
-            frame={{ x: RIDER_SIZE - 16, y: 0, ...BADGE_SIZE }}
+            frame={{ x: RIDER_SIZE - 12, y: 12, ...BADGE_SIZE }}
             style={[styles.badge, { borderColor: edgeColor }]}
           >
             {isValueShown ? (

@@ -108,7 +108,7 @@ function GraphArea({
       {data.hasTallyChart && (
         <TallyChart
           columns={data.columns}
-          frame={{ x: 36, y: meadow.y, width: 288, height: meadow.height - 6 }}
+          frame={{ x: 36, y: meadow.y, width: 288, height: meadow.height - 10 }}
         />
       )}
       {data.task === 'sort' && data.graphType === 'line-plot' && (

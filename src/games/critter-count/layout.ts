@@ -14,7 +14,7 @@ const BROOK_HEIGHT = 60;
 /** Space above the top grid line, and for the labels under the baseline. */
 const INSETS = {
   picture: { top: 16, bottom: 40 },
-  bar: { top: 46, bottom: 28 },
+  bar: { top: 52, bottom: 28 },
   'line-plot': { top: 16, bottom: 50 },
 };
 /** For a bar graph of caught critters, which has tallies under it and never reaches its top row. */
@@ -36,9 +36,9 @@ export interface GraphLayout {
 function getBoardTop({ graphType, critters, hasTallyChart }: GraphData, sceneHeight: number): number {
   if (graphType === 'line-plot' && critters.length > 0) return 0.7 * sceneHeight - 86;
   if (critters.length > 0) return 0.55 * sceneHeight - 60;
-  if (hasTallyChart) return 0.2 * sceneHeight + 70;
+  if (hasTallyChart) return 0.2 * sceneHeight + 74;
   // A bar graph's top inset holds no math, so a hint may cover it.
-  return 0.3 * sceneHeight - (graphType === 'bar' ? 102 : 84);
+  return 0.3 * sceneHeight - (graphType === 'bar' ? 94 : 84);
 }
 
 export function getBrookFrame(sceneHeight: number): Frame {

@@ -109,7 +109,7 @@ export function createCompareItem(columns: Column[], subjectIndex: number, other
     columns,
     columnIndices: [subjectIndex, otherIndex],
     segments: [{ columnIndex: comparison === 'more' ? subjectIndex : otherIndex, start, end }],
-    text: `How many ${comparison} ${subject.species}s than ${other.species}s did we see?`,
+    text: `How many ${comparison} ${subject.species}s than ${other.species}s?`,
     hint: 'Start at the top of the shorter bar. Count up until you are level with the taller bar.',
     conclusion: `Count up from ${start} to ${end}. That is ${formatCount(end - start, `${comparison} ${subject.species}`)}. ${end} − ${start} = ${end - start}.`,
     slipValues: [
@@ -142,7 +142,7 @@ export function createTakeApartItem(columns: Column[], columnIndex: number, asle
     columns,
     columnIndices: [columnIndex],
     segments: [{ columnIndex, start: 0, end }],
-    text: `${asleepCount} of the ${column.species}s are asleep. How many ${column.species}s are awake?`,
+    text: `${asleepCount} ${column.species}s are asleep. How many ${column.species}s are awake?`,
     hint: `The bar shows all the ${column.species}s. Start at its top and count down for the sleepy ones.`,
     conclusion: `Of ${formatColumn(column)}, ${asleepCount} are asleep. The rest are awake: ${column.count} − ${asleepCount} = ${end}.`,
   });

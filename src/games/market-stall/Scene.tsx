@@ -49,7 +49,6 @@ const SYMBOL_BUTTONS = [
 ] as const;
 
 function PaymentControls({ item, move, phase, onChange, onCommit }: Props): ReactNode {
-  const { sceneHeight } = useSceneLayout();
   const playEffect = useSoundEffect();
   const { task, denominations } = item.data;
   const isRevealed = phase === 'right' || phase === 'wrong' || phase === 'solution';

@@ -17,7 +17,7 @@ function drawAntennae(x: number, y: number): string {
 
 /** Every critter faces left and stands on the bottom edge. */
 function drawCritter(body: string): string {
-  return createSvg(64, 64, `<g stroke="${INK}" stroke-width="2">${body}</g>`, 3);
+  return createSvg(64, 64, `<g stroke="${INK}" stroke-width="2">${body}</g>`);
 }
 
 const LEGS = '<path d="M28 50l-2 12h-4M39 50v12h-4M50 50l3 12h-4" fill="none" stroke-width="3"/>';

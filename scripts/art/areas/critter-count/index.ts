@@ -25,10 +25,10 @@ const backdrop = createBackdrop(`
   ${drawRepeated(9, (index) => drawScenery('deciduous-tree', 10 + index * 58, 239, 62 + (index % 3) * 12))}
   <rect y="232" width="480" height="688" fill="url(#meadow)"/>
   ${drawRepeated(9, (index) => `<ellipse cx="${(index * 173) % 480}" cy="${350 + index * 58}" rx="${70 + (index % 3) * 22}" ry="20" fill="#F2FFC9" opacity=".28"/>`)}
-  ${drawRepeated(60, (index) => `<path transform="translate(${(index * 131) % 480} ${300 + ((index * 89) % 610)})" d="M-5 0l-3-7M0 0v-10M5 0l3-7" stroke="#4FAE55" stroke-width="2" opacity=".5"/>`)}
-  ${drawRepeated(34, (index) => drawDaisy((index * 107 + 30) % 480, 325 + ((index * 151) % 580), index % 3 ? '#fff' : '#FFD3E4'))}
+  ${drawRepeated(22, (index) => `<path transform="translate(${(index * 131) % 480} ${300 + ((index * 89) % 610)})" d="M-5 0l-3-7M0 0v-10M5 0l3-7" stroke="#4FAE55" stroke-width="2" opacity=".5"/>`)}
+  ${drawRepeated(12, (index) => drawDaisy((index * 107 + 30) % 480, 325 + ((index * 151) % 580), index % 3 ? '#fff' : '#FFD3E4'))}
   ${drawScenery('mushroom', 394, 874, 40)}${drawScenery('mushroom', 28, 640, 44)}${drawScenery('rock', 452, 700, 44)}
-  ${drawScenery('herb', 26, 860, 52)}${drawScenery('four-leaf-clover', 452, 560, 32)}${drawScenery('wood', 456, 860, 46)}
+  ${drawScenery('herb', 26, 860, 52)}
 `);
 
 const fence = createSvg(
@@ -37,7 +37,7 @@ const fence = createSvg(
   `<path d="M0 19h540M0 38h540" stroke="#DCCBA8" stroke-width="6"/>
   ${drawRepeated(27, (index) => `<path d="M${3 + index * 20} 52V9l7-8l7 8v43z" fill="#FFFDF5" stroke="#CDB98F" stroke-width="1.2"/>`)}
   <path d="M0 50${'q15-7 30 0'.repeat(18)}v6${'q-15 6-30 0'.repeat(18)}z" fill="#9A6538"/>`,
-  2,
+  1.5,
 );
 
 const net = createSvg(
@@ -47,7 +47,7 @@ const net = createSvg(
   <g clip-path="url(#hoop)"><rect width="100" height="100" fill="#fff" opacity=".85"/>
   ${drawRepeated(12, (index) => `<path d="M${index * 12 - 36} 0l72 72m0-72l-72 72" stroke="#8FB4C4"/>`)}</g>
   <circle cx="64" cy="36" r="32" fill="none" stroke="#EF6A4C" stroke-width="6"/>`,
-  2,
+  1.5,
 );
 
 function drawBerry(x: number, y: number, scale: number): string {
@@ -76,7 +76,7 @@ const brook = createSvg(
   `${defineGradient('water', '#8FDDF7', '#45B2E8')}
   <path d="M-30 7${'q25-6 50 0t50 0'.repeat(6)}v58${'q-25 6-50 0t-50 0'.repeat(6)}z" fill="url(#water)" stroke="#EAD9A6" stroke-width="5"/>
   ${drawRepeated(12, (index) => `<path d="M${index * 46} ${20 + ((index * 13) % 36)}q6 4 12 0t12 0" fill="none" stroke="#fff" stroke-width="2" opacity=".7"/>`)}`,
-  1.5,
+  1,
 );
 
 const catapult = createSvg(
@@ -87,6 +87,7 @@ const catapult = createSvg(
   <rect x="2" y="2" width="156" height="38" rx="13" fill="#E3A65B"/><rect x="7" y="4" width="146" height="31" rx="10" fill="#7A4A22"/>
   <rect x="58" y="41" width="44" height="30" rx="10" fill="#FFF6DD"/></g>
   ${drawRepeated(20, (index) => `<circle cx="${16 + (index % 10) * 13.5 + (index % 10 < 5 ? 0 : 7)}" cy="${index < 10 ? 27 : 12}" r="4.5" fill="#563013"/>`)}`,
+  2,
 );
 
 function drawLeaf(x: number, y: number, degrees: number): string {
@@ -100,7 +101,7 @@ const garland = createSvg(
   <path d="M4 20${'q11-14 22 0t22 0'.repeat(8)}" fill="none" stroke="#237A3A" stroke-width="2.5"/>
   ${drawRepeated(22, (index) => drawLeaf(12 + index * 15.5, 20, index % 2 === 0 ? -60 - (index % 3) * 25 : 55 + (index % 3) * 25))}
   ${drawRepeated(10, (index) => `<g transform="translate(${16 + index * 36.5} ${17 + (index % 2) * 5}) scale(1.6)">${drawDaisy(0, 0, index % 2 === 0 ? '#FF9EC4' : '#fff')}</g>`)}`,
-  2,
+  1.5,
 );
 
 const stalk = createSvg(
@@ -108,7 +109,7 @@ const stalk = createSvg(
   400,
   `<g opacity=".45" stroke="#fff" fill="#fff"><path d="M28 0${'q8 12 0 25t0 25'.repeat(8)}" fill="none" stroke-width="3"/>
   ${drawRepeated(16, (index) => `<path transform="translate(28 ${20 + index * 25}) rotate(${index % 2 === 0 ? -30 : -150})" d="M2 0q8-10 20 0q-12 10-20 0"/>`)}</g>`,
-  1.5,
+  1,
 );
 
 export const area: ArtArea = {

@@ -1,12 +1,4 @@
-import {
-  createBackdrop,
-  createSvg,
-  defineGradient,
-  drawCloud,
-  drawRepeated,
-  drawScenery,
-  type ArtArea,
-} from '../../svg';
+import { createBackdrop, createSvg, defineGradient, drawCloud, drawRepeated, type ArtArea } from '../../svg';
 import { customerDrawings } from './customers';
 
 // Pale and plain, so that the customers, products and money stand out.
@@ -14,7 +6,6 @@ const backdrop = createBackdrop(`
   ${defineGradient('sky', '#6CC8F4', '#A9E2FB', '#EAF9FF')}${defineGradient('till', '#1F8A8A', '#125C63')}
   <rect width="480" height="560" fill="url(#sky)"/>${drawCloud(130, 362, 0.7, 0.7)}${drawCloud(420, 340, 0.6, 0.7)}
   <path d="M0 450q90-56 200-14t280-16v200H0z" fill="#CDEFD2"/>
-  <g opacity=".4">${drawScenery('deciduous-tree', 24, 456, 60)}${drawScenery('deciduous-tree', 452, 446, 56)}</g>
   <path d="M0 480q240-40 480-14v280H0z" fill="#B4E5B4"/><path d="M480 468q-130 10-250 150v130h250z" fill="#F7EBCF"/>
   <rect y="730" width="480" height="190" fill="url(#till)"/>
 `);
@@ -56,7 +47,7 @@ const counter = createSvg(
   ${drawRepeated(10, (index) => `<path transform="translate(${45 + index * 50} 0) skewX(${(index - 4.5) * 6.5})" d="M-8 ${12 + ((index * 37) % 60)}q5 24 0 52M9 ${20 + ((index * 53) % 70)}q-4 18 0 38" fill="none" stroke="#C58A52" stroke-width="1.5" opacity=".35"/>`)}
   <rect width="540" height="6" fill="#D9A15F"/><rect y="6" width="540" height="3" fill="#4A2710" opacity=".4"/>
   <rect y="148" width="540" height="12" fill="#D9A15F"/><rect y="148" width="540" height="3" fill="#F7D29C"/><rect y="158" width="540" height="2" fill="#5C3216"/>`,
-  1.5,
+  1,
 );
 
 const register = createSvg(
@@ -67,6 +58,7 @@ const register = createSvg(
   <rect x="7" y="5" width="76" height="38" rx="8" fill="#173B3A"/>
   ${drawRepeated(5, (index) => `<circle cx="${17 + index * 14}" cy="57" r="4.5" fill="#fff" stroke-width="1.5"/>`)}
   <rect x="6" y="72" width="78" height="51" rx="16" fill="#C96F00"/><rect x="6" y="67" width="78" height="50" rx="16" fill="#FF9800"/></g>`,
+  2,
 );
 
 export const area: ArtArea = {
