@@ -2,7 +2,7 @@ import type { SkillId } from '../data/skills';
 import { defineGame, type GameLoader } from './gameLoader';
 
 // prettier-ignore
-export const GAME_TABLE = {
+export const GAME_TABLE: Record<SkillId, GameLoader> = {
   'place-value': defineGame(() => import('./block-castle/place-value/rules'), () => import('./block-castle/place-value/Scene')),
   'number-line': defineGame(() => import('./sky-drop/rules'), () => import('./sky-drop/Scene')),
   compare: defineGame(() => import('./seesaw-circus/compare/rules'), () => import('./seesaw-circus/compare/Scene')),
@@ -22,4 +22,7 @@ export const GAME_TABLE = {
   graphs: defineGame(() => import('./critter-count/rules'), () => import('./critter-count/Scene')),
   capacity: defineGame(() => import('./potion-pour/rules'), () => import('./potion-pour/Scene')),
   weight: defineGame(() => import('./seesaw-circus/weight/rules'), () => import('./seesaw-circus/weight/Scene')),
-} as Record<SkillId, GameLoader>;
+  'shapes': defineGame(() => import('./shape-factory/rules'), () => import('./shape-factory/Scene')),
+  'fractions': defineGame(() => import('./pizza-party/rules'), () => import('./pizza-party/Scene')),
+  'area': defineGame(() => import('./tile-pool/rules'), () => import('./tile-pool/Scene')),
+};
