@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { repeatAnswer, SimulatedChild } from '../../dev/scenarios/simulatedChild';
 import bundledPlaylists from '../../src/data/playlists.json';
-import { getPetAppearance } from '../../src/engine/explorer';
+import { purchaseItem } from '../../src/engine/shop';
 import {
   confirmAccountDeletion,
   openAccount,
@@ -21,7 +21,6 @@ import {
 import { openSettings } from '../browser/support/gate';
 import { enterAirplaneMode } from '../browser/support/network';
 import { startRound } from '../browser/support/roundPlayer';
-import { buyItem } from '../support/sync/testItems';
 import { publishCatalogue } from './support/publishCatalogue';
 
 // Requests to the emulators are expected, as is their failure in airplane mode.
@@ -40,7 +39,7 @@ async function signInWithMo(page: Page) {
   const child = new SimulatedChild('Mo', 'fox', Date.now() - 3_600_000);
   child.masterSkill('place-value');
   child.playRound('compare', repeatAnswer(true, 10));
-  child.applyUpdate(buyItem('cap'));
+  child.applyUpdate((explorer, { now }) => purchaseItem(explorer, 'cap', now));
   await openWithChildren(page, child);
   await openAccount(page);
   await signInAsParent(page, parent);
@@ -118,7 +117,8 @@ test('a second device gets the same explorer, stars, coins and hat', async ({ pa
   await expect(tablet.getByText('Hi, Mo!')).toBeVisible();
   await expect(getButton(tablet, 'Hundreds, Tens and Ones, 3 stars')).toBeAttached();
   await expect(tablet.getByRole('img', { name: '5 coins', exact: true })).toBeVisible();
-  expect((await readStoredExplorers(tablet)).map(getPetAppearance)).toEqual([{ petId: 'fox', hatId: 'cap' }]);
+  await tablet.getByRole('tab', { name: 'Pet Home' }).tap();
+  await expect(getButton(tablet, 'Fox, wearing Blue Cap')).toBeVisible();
   await tablet.context().close();
 });
 

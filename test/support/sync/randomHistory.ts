@@ -1,13 +1,15 @@
-import { DAY_MS } from '../../../dev/scenarios/simulatedChild';
+import { DAY_MS, repeatAnswer } from '../../../dev/scenarios/simulatedChild';
+import { getShopItem, type ShopItemId } from '../../../src/data/shop';
 import { createRange, sumValues } from '../../../src/engine/arrays';
 import { updateProfile } from '../../../src/engine/explorer';
 import type { SessionLog } from '../../../src/engine/model';
 import { createRandom, type Random } from '../../../src/engine/random';
+import { buyItem, toggleItem } from '../../../src/store/petHomeThunks';
 import { syncDevices, type DatabaseRequest, type TestDevice } from './testDevice';
 import type { TestFamily } from './testFamily';
-import { buyItem, setItemEquipped, TEST_ITEMS, type TestItemId } from './testItems';
 
-const STEP_COUNT = 16;
+const STEP_COUNT = 14;
+const CHEAP_ITEM_IDS: ShopItemId[] = ['partyHat', 'bow', 'wizardHat', 'stripedShirt', 'ball', 'fishbowl'];
 const CLOCK_SKEWS_MS = [0, 0, 60_000, -3_600_000, 3 * DAY_MS, -40 * DAY_MS];
 
 /** `logs` and `purchases` record what happened, independently of any merge. */
@@ -16,7 +18,7 @@ interface History {
   devices: TestDevice[];
   shoppingDevices: TestDevice[];
   logs: SessionLog[];
-  purchases: Set<TestItemId>;
+  purchases: Set<ShopItemId>;
 }
 
 async function playRound({ random, logs }: History, device: TestDevice) {
@@ -32,10 +34,10 @@ async function restartDuringRound({ logs }: History, device: TestDevice) {
 }
 
 async function visitShop({ random, purchases, shoppingDevices }: History, device: TestDevice) {
-  const itemId = random.pickElement(Object.keys(TEST_ITEMS) as TestItemId[]);
+  const itemId = random.pickElement(CHEAP_ITEM_IDS);
   const owned = device.explorer.ownership[itemId];
-  if (owned) await device.updateExplorer(setItemEquipped(itemId, !owned.equipped));
-  else if (shoppingDevices.includes(device)) await device.updateExplorer(buyItem(itemId));
+  if (owned) await device.dispatch(toggleItem(itemId));
+  else if (shoppingDevices.includes(device)) await device.dispatch(buyItem(itemId));
   if (device.explorer.ownership[itemId]) purchases.add(itemId);
 }
 
@@ -111,9 +113,9 @@ const STEPS = (
   ] as const
 ).flatMap(([step, weight]) => Array(weight).fill(step));
 
-function sumPrices(purchases: Set<TestItemId>, currency: string) {
-  const items = [...purchases].map((itemId) => TEST_ITEMS[itemId]);
-  return sumValues(items.filter((item) => item.currency === currency).map(({ pricePaid }) => pricePaid));
+function sumPrices(purchases: Set<ShopItemId>, currency: string) {
+  const items = [...purchases].map(getShopItem);
+  return sumValues(items.filter((item) => item.currency === currency).map(({ price }) => price));
 }
 
 async function expectConvergence({ devices, shoppingDevices, logs, purchases }: History) {
@@ -147,6 +149,9 @@ export async function checkRandomHistory(family: TestFamily, seed: number) {
   const shoppingDevices = random.pickBoolean() ? devices : [phone];
   const history: History = { random, devices, shoppingDevices, logs: [], purchases: new Set() };
 
+  // Shared starting coins make double spending and competing hats common.
+  history.logs.push(await phone.playRound(repeatAnswer(true, 10)));
+  for (const device of devices) await device.runSync();
   for (const device of devices) await changeClock(history, device);
   for (let index = 0; index < STEP_COUNT; index++)
     await random.pickElement(STEPS)(history, random.pickElement(devices));

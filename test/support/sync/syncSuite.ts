@@ -1,9 +1,9 @@
 import { repeatAnswer } from '../../../dev/scenarios/simulatedChild';
 import { getDailyTotals } from '../../../src/engine/dailyPlay';
 import { getPetAppearance, updateProfile } from '../../../src/engine/explorer';
+import { buyItem, toggleItem } from '../../../src/store/petHomeThunks';
 import { syncDevices, type TestDevice } from './testDevice';
 import type { TestFamily } from './testFamily';
-import { buyItem, setItemEquipped } from './testItems';
 
 /** Runs on both the in-memory cloud and the emulators, which keeps the former faithful. */
 export function describeSync(createFamily: () => TestFamily) {
@@ -11,7 +11,7 @@ export function describeSync(createFamily: () => TestFamily) {
     test("a second device gets the guest's explorer, items and history", async () => {
       const family = createFamily();
       const phone = await family.createGuestDevice('Mo', 3);
-      await phone.updateExplorer(buyItem('cap'));
+      await phone.dispatch(buyItem('cap'));
       const { profile, ...guestState } = await phone.readSharedState();
       await family.joinAccount(phone);
       const tablet = await family.addEmptyDevice();
@@ -66,34 +66,34 @@ export function describeSync(createFamily: () => TestFamily) {
 
       test('every answer and item is kept, and the balance is earnings less prices', async () => {
         await phone.playRound(repeatAnswer(true, 10), 'time');
-        await phone.updateExplorer(buyItem('cap'));
+        await phone.dispatch(buyItem('cap'));
         await tablet.playRound(repeatAnswer(true, 5), 'coins');
-        await tablet.updateExplorer(buyItem('rug'));
+        await tablet.dispatch(buyItem('wizardHat'));
         const { profile, ownership, logs } = await syncBoth();
         expect(profile).toMatchObject({ coins: 100 + 10 + 5 - 25, gems: 10 + 1 - 2 });
-        expect(Object.keys(ownership).sort()).toEqual(['cap', 'rug']);
+        expect(Object.keys(ownership).sort()).toEqual(['cap', 'wizardHat']);
         expect(logs.flatMap(({ answers }) => answers)).toHaveLength(115);
         expect(getDailyTotals(tablet.explorer, '2026-03-10').answerCount).toBe(115);
       });
 
       test('coins spent twice keep both items, and later coins count in full', async () => {
-        await phone.updateExplorer(buyItem('cape'));
-        await tablet.updateExplorer(buyItem('cap'));
+        await phone.dispatch(buyItem('heroSuit'));
+        await tablet.dispatch(buyItem('cap'));
         expect(await syncBoth()).toMatchObject({
           profile: { coins: 0 },
-          ownership: { cape: { equipped: true }, cap: { equipped: true } },
+          ownership: { heroSuit: { equipped: true }, cap: { equipped: true } },
         });
         await tablet.playRound(repeatAnswer(true, 4), 'time');
         expect((await syncBoth()).profile.coins).toBe(4);
       });
 
       test('the hat that was chosen last is worn', async () => {
-        await phone.updateExplorer(buyItem('cap'));
+        await phone.dispatch(buyItem('cap'));
         tablet.now += 60_000;
-        await tablet.updateExplorer(buyItem('beanie'));
+        await tablet.dispatch(buyItem('partyHat'));
         expect((await syncBoth()).ownership).toMatchObject({
           cap: { equipped: false },
-          beanie: { equipped: true },
+          partyHat: { equipped: true },
         });
       });
     },
@@ -128,7 +128,7 @@ export function describeSync(createFamily: () => TestFamily) {
       await tablet.updateExplorer((explorer, { now }) => updateProfile(explorer, { nickname: 'Max' }, now));
       await tablet.runSync();
       await tablet.playRound(repeatAnswer(true, 7), 'time');
-      await tablet.updateExplorer(buyItem('cap'));
+      await tablet.dispatch(buyItem('cap'));
       phone.runBeforeRequest('listChanges', /ownership/, () => tablet.runSync());
       await syncDevices(phone, tablet);
       expect(phone.explorer.profile.coins).toBe(20 + 7 - 25);
@@ -144,14 +144,14 @@ export function describeSync(createFamily: () => TestFamily) {
     });
 
     test('a device with a slow clock can still change the hat', async () => {
-      const { phone, tablet } = await createFamily().createDevicePair(3);
-      await phone.updateExplorer(buyItem('beanie'));
-      await phone.updateExplorer(buyItem('cap'));
+      const { phone, tablet } = await createFamily().createDevicePair(4);
+      await phone.dispatch(buyItem('partyHat'));
+      await phone.dispatch(buyItem('cap'));
       await syncDevices(phone, tablet);
       tablet.now -= 3_600_000;
-      await tablet.updateExplorer(setItemEquipped('beanie', true));
+      await tablet.dispatch(toggleItem('partyHat'));
       await syncDevices(tablet, phone);
-      expect(getPetAppearance(phone.explorer).hatId).toBe('beanie');
+      expect(getPetAppearance(phone.explorer).hatId).toBe('partyHat');
     });
   });
 

@@ -1,3 +1,4 @@
+import { getShopItem } from '../../../src/data/shop';
 import { createExplorer } from '../../../src/engine/explorer';
 import { createSkillProgress } from '../../../src/engine/skillProgress';
 import { applyCloudDays, applyCloudState } from '../../../src/engine/sync/cloudChanges';
@@ -8,14 +9,15 @@ import {
   mergeProfiles,
   mergeSkillProgress,
 } from '../../../src/engine/sync/merge';
-import { TEST_ITEMS } from '../../support/sync/testItems';
 
 const EXPLORER = createExplorer({ id: 'mo', nickname: 'Mo', petId: 'fox' }, 100);
 
 const createProfile = (changes) => ({ ...EXPLORER.profile, ...changes });
 const createProgress = (changes) => ({ ...createSkillProgress('time'), ...changes });
 const createItem = (itemId, changes = {}) => ({
-  ...TEST_ITEMS[itemId],
+  category: getShopItem(itemId).category,
+  currency: 'coin',
+  pricePaid: 25,
   itemId,
   equipped: true,
   acquiredAt: 1,
@@ -146,8 +148,8 @@ describe('equipment', () => {
 
   test('the latest choice wins its slot only', () => {
     expect(
-      listEquippedIds(createItem('cap'), createItem('beanie', { updatedAt: 2 }), createItem('cape')),
-    ).toEqual(['beanie', 'cape']);
+      listEquippedIds(createItem('cap'), createItem('beanie', { updatedAt: 2 }), createItem('heroSuit')),
+    ).toEqual(['beanie', 'heroSuit']);
   });
 
   test('a hat taken off last leaves the slot empty', () => {
@@ -161,7 +163,7 @@ describe('equipment', () => {
   });
 
   test('each furniture item has its own slot', () => {
-    expect(listEquippedIds(createItem('lamp'), createItem('rug', { updatedAt: 2 }))).toEqual(['lamp', 'rug']);
+    expect(listEquippedIds(createItem('ball'), createItem('rug', { updatedAt: 2 }))).toEqual(['ball', 'rug']);
   });
 });
 

@@ -1,13 +1,13 @@
 import { createAppStore } from '../../../src/store/createStore';
 import { explorerRemoved } from '../../../src/store/familySlice';
 import { addExplorer } from '../../../src/store/familyThunks';
+import { buyItem } from '../../../src/store/petHomeThunks';
 import { countPlayTime } from '../../../src/store/playThunks';
 import { CHANGE_DELAY_MS, MAX_RETRY_DELAY_MS } from '../../../src/store/sync/syncScheduler';
 import { syncRequested } from '../../../src/store/sync/syncSlice';
 import { RefusedError } from '../../../src/services/cloud/types';
 import type { TestDevice } from '../../support/sync/testDevice';
 import { createTestFamily, type TestFamily } from '../../support/sync/testFamily';
-import { buyItem } from '../../support/sync/testItems';
 
 const HOUR_MS = 3_600_000;
 
@@ -20,7 +20,7 @@ beforeEach(async () => {
   family = createTestFamily();
   device = await family.createDevice(createAppStore).launchApp();
   await device.dispatch(addExplorer('Mo', 'fox'));
-  await device.playRound([true, true, true]);
+  await device.playRound(Array(10).fill(true));
   const { getUserId } = device.cloud;
   syncStartTimes = [];
   device.cloud.getUserId = () => {
@@ -48,7 +48,7 @@ describe('signed in', () => {
 
   test.each([
     ['a round', () => device.playRound([false])],
-    ['a purchase', () => device.updateExplorer(buyItem('beanie'))],
+    ['a purchase', () => device.dispatch(buyItem('ball'))],
     ['a new explorer', () => device.dispatch(addExplorer('Bo', 'bear'))],
     ['a deleted explorer', () => device.dispatch(explorerRemoved(device.explorer.profile.id))],
   ])('%s is uploaded without a request', async (_name, makeChange) => {
