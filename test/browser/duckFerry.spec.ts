@@ -12,18 +12,18 @@ async function startLevel(page: Page, level: number) {
 }
 
 test.describe('Duck Ferry', () => {
-  test('one sweep across the pond boards several ducks', async ({ page }) => {
+  test('one sweep across the bank boards several ducks', async ({ page }) => {
     const driver = await startLevel(page, 2);
 
     await driver.touchPath(
-      /^Pond/,
+      /^Bank/,
       [0.1, 0.25, 0.4, 0.55, 0.7, 0.85].map((x) => ({ x, y: 0.5 })),
     );
 
-    await expect(page.getByLabel(/^Boats: [2-9] pairs/)).toBeVisible();
+    await expect(page.getByLabel(/^Ferry: [2-9] pairs/)).toBeVisible();
   });
 
-  test('dragging pulls a raft out', async ({ page }) => {
+  test('dragging lays out seats on a raft', async ({ page }) => {
     const driver = await startLevel(page, 3);
 
     await driver.touchPath(
@@ -31,7 +31,7 @@ test.describe('Duck Ferry', () => {
       [0.1, 0.5].map((x) => ({ x, y: 0.5 })),
     );
 
-    await expect(getButton(page, 'Top raft: 5 seats')).toBeVisible();
+    await expect(getButton(page, 'Top raft: 3 seats')).toBeVisible();
   });
 
   test('a swipe sends the front duck to a dock', async ({ page }) => {

@@ -7,13 +7,13 @@ import { SceneButton } from '../kit/SceneButton';
 import { useSceneState } from '../kit/SceneContext';
 import { SceneText } from '../kit/SceneText';
 import { TapTarget } from '../kit/TapTarget';
-import { getDockFrame, type HarborLayout } from './layout';
+import { getDockFrame, type RiverLayout } from './layout';
 import { PARITIES } from './model';
 import type { Sorting } from './useSorting';
 
 const DOCKS = { odd: { name: 'Odd', source: oddDock }, even: { name: 'Even', source: evenDock } };
 
-export function Docks({ harbor, sorting }: { harbor: HarborLayout; sorting: Sorting }): ReactNode {
+export function Docks({ river, sorting }: { river: RiverLayout; sorting: Sorting }): ReactNode {
   const { phase } = useSceneState();
   return (
     <>
@@ -22,11 +22,11 @@ export function Docks({ harbor, sorting }: { harbor: HarborLayout; sorting: Sort
           key={parity}
           label={`${DOCKS[parity].name} dock`}
           soundEffect={null}
-          frame={getDockFrame(harbor, parity)}
+          frame={getDockFrame(river, parity)}
           onPress={() => sorting.sendToDock(parity)}
         >
           <Picture source={DOCKS[parity].source} style={StyleSheet.absoluteFill} />
-          <SceneText font="heading" size={28} color={palette.white} style={styles.name}>
+          <SceneText font="heading" size={26} color={palette.white} style={styles.name}>
             {DOCKS[parity].name}
           </SceneText>
         </TapTarget>
@@ -38,7 +38,7 @@ export function Docks({ harbor, sorting }: { harbor: HarborLayout; sorting: Sort
           variant="neutral"
           isLabelHidden
           soundEffect="undo"
-          frame={{ x: 156, y: harbor.controlsTop + 2, width: 48, height: 48 }}
+          frame={river.undoButton}
           onPress={sorting.undoLastDock}
         />
       )}
@@ -46,4 +46,4 @@ export function Docks({ harbor, sorting }: { harbor: HarborLayout; sorting: Sort
   );
 }
 
-const styles = StyleSheet.create({ name: { marginLeft: 42 } });
+const styles = StyleSheet.create({ name: { marginLeft: 42, marginBottom: 8 } });

@@ -1,48 +1,33 @@
 import type { ReactNode } from 'react';
-import Animated, { css, useReducedMotion } from 'react-native-reanimated';
-import { duck } from '../../assets/art/duck-ferry';
+import { duck, partyDuck, startledDuck } from '../../assets/art/duck-ferry';
+import { AnimatedView } from '../../components/AnimatedView';
 import { Picture } from '../../components/Picture';
-import { createCenteredFrame } from '../kit/geometry';
+import { createCenteredFrame, type Point } from '../kit/geometry';
 import { Tween } from '../kit/Tween';
 import type { DuckPose } from './layout';
 
 const IMAGE_SIZE = 56;
+const DUCK_IMAGES = { calm: duck, startled: startledDuck, celebrating: partyDuck };
 
 interface DuckProps extends DuckPose {
-  /** Varies the paddling rhythm. */
-  duckIndex: number;
-  isPaddling: boolean;
+  mood?: keyof typeof DUCK_IMAGES;
+  rotation?: number;
+  /** The center from which the duck hops on mount. */
+  origin?: Point;
 }
 
-export function Duck({ x, y, size, duckIndex, isPaddling }: DuckProps): ReactNode {
-  const isMotionReduced = useReducedMotion();
+export function Duck({ x, y, size, mood = 'calm', rotation, origin }: DuckProps): ReactNode {
+  const image = <Picture source={DUCK_IMAGES[mood]} size={IMAGE_SIZE} />;
   return (
     <Tween
       frame={createCenteredFrame({ x, y }, IMAGE_SIZE)}
+      from={origin && createCenteredFrame(origin, IMAGE_SIZE)}
       scale={size / IMAGE_SIZE}
+      rotation={rotation}
       durationMs={420}
       easing="overshoot"
     >
-      <Animated.View
-        style={
-          isPaddling &&
-          !isMotionReduced && {
-            animationName: paddleKeyframes,
-            animationDuration: 2200 + (duckIndex % 5) * 330,
-            animationIterationCount: 'infinite',
-            animationTimingFunction: 'ease-in-out',
-          }
-        }
-      >
-        <Picture source={duck} size={IMAGE_SIZE} />
-      </Animated.View>
+      {mood === 'startled' ? <AnimatedView animation="bob">{image}</AnimatedView> : image}
     </Tween>
   );
 }
-
-const paddleKeyframes = css.keyframes({
-  from: { transform: [{ translateX: 0 }, { rotate: '0deg' }] },
-  '30%': { transform: [{ translateX: 6 }, { rotate: '-7deg' }] },
-  '75%': { transform: [{ translateX: -6 }, { rotate: '5deg' }] },
-  to: { transform: [{ translateX: 0 }, { rotate: '0deg' }] },
-});

@@ -1,32 +1,32 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { getElement } from '../../engine/arrays';
-import { createCenteredFrame, getCenter, SCENE_WIDTH } from '../kit/geometry';
+import { createRange, getElement } from '../../engine/arrays';
+import { AnswerSign } from '../kit/AnswerSign';
+import { getCenter } from '../kit/geometry';
 import { GuideHand } from '../kit/GuideHand';
 import { useSceneLayout } from '../kit/Stage';
-import { Tween } from '../kit/Tween';
+import { Bank } from './Bank';
+import type { Flock } from './boarding';
 import { Docks } from './Docks';
-import { Fleet } from './Fleet';
-import { getDockFrame, getHarborLayout, getMooringPose, getPondPose } from './layout';
+import { Ferry, getFerryFrame } from './Ferry';
+import { formatSorting } from './items';
+import { getBankPose, getDockFrame, getLandingPoint, getRiverLayout } from './layout';
 import type { FlocksData, TaskProps } from './model';
-import { NUMBERED_DUCK_SIZE, NumberedDuck } from './NumberedDuck';
-import { Pond } from './Pond';
 import { useSorting } from './useSorting';
-import { Voyage } from './Voyage';
+import { CROSSING_DURATION_MS, Voyage } from './Voyage';
 
-/** One flock at a time is paired into boats and sent to a dock, where its leader shows its size. */
+/** One flock at a time boards in pairs, and the ferry takes it to the dock that the child picks. */
 export function FlocksTask(props: TaskProps<FlocksData>): ReactNode {
   const { item, data, move, phase, onChange } = props;
-  const harbor = getHarborLayout(useSceneLayout().sceneHeight);
+  const river = getRiverLayout(useSceneLayout().sceneHeight);
   const sorting = useSorting(props);
   const { shownIndex } = sorting;
-  const flock = {
-    duckCount: getElement(data.values, shownIndex),
+  const getFlock = (index: number): Flock => ({
+    duckCount: getElement(data.values, index),
     capacity: data.capacity,
-    boardedDucks: getElement(move.boardedDucks, shownIndex),
-  };
+    boardedDucks: getElement(move.boardedDucks, index),
+  });
+  const flock = getFlock(shownIndex);
   const isBoarded = flock.boardedDucks.length === flock.duckCount;
-  const mooringPoses = move.docks.map((_, index) => getMooringPose(harbor, move.docks, index));
 
   const boardDucks = (ducks: number[]): void =>
     onChange({
@@ -37,41 +37,43 @@ export function FlocksTask(props: TaskProps<FlocksData>): ReactNode {
 
   return (
     <>
-      <Voyage key={shownIndex}>
-        <Fleet harbor={harbor} flock={flock} item={item} />
-      </Voyage>
-      <Pond harbor={harbor} flock={flock} groupSize={2} onBoard={boardDucks} />
-      <Docks harbor={harbor} sorting={{ ...sorting, sendToDock }} />
-      {mooringPoses.map((pose, index) => (
-        <Tween
+      {createRange(shownIndex + 1).map((index) => (
+        <Voyage
           key={index}
-          frame={createCenteredFrame(pose, NUMBERED_DUCK_SIZE)}
-          scale={pose.size / NUMBERED_DUCK_SIZE}
-          from={{ x: (SCENE_WIDTH - NUMBERED_DUCK_SIZE) / 2, y: harbor.fleetTop, scale: 0.9 }}
-          durationMs={600}
-          style={styles.inert}
+          frame={getFerryFrame(river)}
+          origin={getLandingPoint(river, move.docks[index - 1])}
+          destination={getLandingPoint(river, move.docks[index])}
+          arrivalDelayMs={index === 0 ? 0 : CROSSING_DURATION_MS}
+          isDismissed={index < shownIndex}
         >
-          <NumberedDuck
-            value={getElement(data.values, index)}
-            isMissorted={phase === 'wrong' && index === shownIndex}
-          />
-        </Tween>
+          <Ferry river={river} flock={getFlock(index)} item={item} isDismissed={index < shownIndex} />
+        </Voyage>
       ))}
+      <Bank key={shownIndex} river={river} flock={flock} groupSize={2} onBoard={boardDucks} />
+      <Docks river={river} sorting={{ ...sorting, sendToDock }} />
+      {phase === 'right' && (
+        <AnswerSign frame={river.sign} text={formatSorting(data.values, move.docks)} fontSize={22} />
+      )}
+      {phase === 'wrong' && (
+        <AnswerSign
+          frame={river.sign}
+          text={`Is ${flock.duckCount} ${move.docks[shownIndex]}?`}
+          fontSize={22}
+        />
+      )}
       {isBoarded ? (
         <GuideHand
           controlId="duck-ferry/dock"
-          from={getCenter(getDockFrame(harbor, 'odd'))}
-          to={getCenter(getDockFrame(harbor, 'even'))}
+          from={getCenter(getDockFrame(river, 'odd'))}
+          to={getCenter(getDockFrame(river, 'even'))}
         />
       ) : (
         <GuideHand
           controlId="duck-ferry/pair"
-          from={getPondPose(harbor, data.capacity, 0)}
-          to={getPondPose(harbor, data.capacity, 2)}
+          from={getBankPose(river, data.capacity, 0)}
+          to={getBankPose(river, data.capacity, 2)}
         />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({ inert: { pointerEvents: 'none' } });

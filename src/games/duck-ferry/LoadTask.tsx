@@ -5,10 +5,10 @@ import { AnswerSign } from '../kit/AnswerSign';
 import { GuideHand } from '../kit/GuideHand';
 import { SceneButton } from '../kit/SceneButton';
 import { useSceneLayout } from '../kit/Stage';
-import { Fleet } from './Fleet';
-import { getHarborLayout, getPondPose } from './layout';
+import { Bank } from './Bank';
+import { Ferry, getFerryFrame } from './Ferry';
+import { getBankPose, getLandingPoint, getRiverLayout } from './layout';
 import { getParity, type LoadData, type TaskProps } from './model';
-import { Pond } from './Pond';
 import { SailButton } from './SailButton';
 import { Voyage } from './Voyage';
 
@@ -22,7 +22,7 @@ function describeWrongLoad({ parity, lowerBound, upperBound }: LoadData, count: 
 
 /** Ducks board one at a time, until the child decides that their number is odd or even as asked. */
 export function LoadTask({ item, data, move, phase, onChange, onCommit }: TaskProps<LoadData>): ReactNode {
-  const harbor = getHarborLayout(useSceneLayout().sceneHeight);
+  const river = getRiverLayout(useSceneLayout().sceneHeight);
   const boardedDucks = getElement(move.boardedDucks, 0);
   const count = boardedDucks.length;
   const flock = { duckCount: data.capacity, capacity: data.capacity, boardedDucks };
@@ -30,18 +30,22 @@ export function LoadTask({ item, data, move, phase, onChange, onCommit }: TaskPr
   const boardDucks = (ducks: number[]): void => onChange({ ...move, boardedDucks: [ducks] });
   return (
     <>
-      <Voyage>
-        <Fleet harbor={harbor} flock={flock} item={item} />
+      <Voyage
+        frame={getFerryFrame(river)}
+        origin={getLandingPoint(river)}
+        destination={getLandingPoint(river)}
+      >
+        <Ferry river={river} flock={flock} item={item} />
       </Voyage>
-      <Pond harbor={harbor} flock={flock} groupSize={1} onBoard={boardDucks} />
+      <Bank river={river} flock={flock} groupSize={1} onBoard={boardDucks} />
       {isRevealed && (
         <AnswerSign
-          frame={{ x: 40, y: harbor.controlsTop + 4, width: 280, height: 48 }}
+          frame={river.sign}
           text={phase === 'wrong' ? describeWrongLoad(data, count) : `${count} is ${getParity(count)}`}
-          fontSize={24}
+          fontSize={phase === 'wrong' ? 20 : 26}
         />
       )}
-      <SailButton harbor={harbor} onPress={() => onCommit(move)} />
+      <SailButton river={river} onPress={() => onCommit(move)} />
       <SceneButton
         label="Send a duck back"
         icon="arrow-undo"
@@ -49,10 +53,10 @@ export function LoadTask({ item, data, move, phase, onChange, onCommit }: TaskPr
         isLabelHidden
         soundEffect="splash"
         disabled={count === 0}
-        frame={{ x: 280, y: harbor.controlsTop + 62, width: 64, height: 64 }}
+        frame={river.undoButton}
         onPress={() => boardDucks(boardedDucks.slice(0, -1))}
       />
-      <GuideHand controlId="duck-ferry/load" from={getPondPose(harbor, data.capacity, 0)} />
+      <GuideHand controlId="duck-ferry/load" from={getBankPose(river, data.capacity, 0)} />
     </>
   );
 }

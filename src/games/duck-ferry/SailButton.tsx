@@ -1,15 +1,19 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { SceneButton } from '../kit/SceneButton';
-import type { HarborLayout } from './layout';
+import type { RiverLayout } from './layout';
 
-export function SailButton({ harbor, onPress }: { harbor: HarborLayout; onPress(): void }): ReactNode {
+export function SailButton({ river, onPress }: { river: RiverLayout; onPress(): void }): ReactNode {
   return (
     <SceneButton
       label="Sail!"
       icon="boat"
       soundEffect="whistle"
-      frame={{ x: 95, y: harbor.controlsTop + 60, width: 170, height: 66 }}
+      frame={river.sailButton}
+      style={styles.button}
       onPress={onPress}
     />
   );
 }
+
+const styles = StyleSheet.create({ button: { flexDirection: 'column', gap: 0 } });

@@ -2,17 +2,17 @@ import type { ReactNode } from 'react';
 import { backdrop } from '../../assets/art/duck-ferry';
 import { Burst } from '../kit/Burst';
 import { SCENE_WIDTH } from '../kit/geometry';
-import { ScenePet } from '../kit/ScenePet';
 import { useSceneLayout } from '../kit/Stage';
-import { Tween } from '../kit/Tween';
+import { useDelayedSoundEffect } from '../kit/useDelayedSoundEffect';
 import type { GameView, SceneProps } from '../types';
 import { FlocksTask } from './FlocksTask';
-import { getHarborLayout } from './layout';
+import { getRiverLayout } from './layout';
 import { LoadTask } from './LoadTask';
 import type { OddEvenData, OddEvenMove } from './model';
 import { NumeralsTask } from './NumeralsTask';
-import { Parade } from './Parade';
+import { Party } from './Party';
 import { SplitTask } from './SplitTask';
+import { LANDING_DELAY_MS } from './Voyage';
 
 type Props = SceneProps<OddEvenData, OddEvenMove>;
 
@@ -31,20 +31,21 @@ function Task(props: Props): ReactNode {
 }
 
 function Scene(props: Props): ReactNode {
-  const { item, itemIndex, phase, solvedCount } = props;
-  const { sceneHeight } = useSceneLayout();
-  const { fleetTop, pond } = getHarborLayout(sceneHeight);
-  const hasDocks = item.data.task === 'flocks' || item.data.task === 'numerals';
+  const { itemIndex, phase, solvedCount } = props;
+  const { farShoreY } = getRiverLayout(useSceneLayout().sceneHeight);
+  useDelayedSoundEffect(phase === 'right' ? 'sparkle' : null, LANDING_DELAY_MS);
   return (
     <>
-      <Parade solvedCount={solvedCount} waterY={fleetTop} />
+      <Party solvedCount={solvedCount} farShoreY={farShoreY} />
       <Task key={itemIndex} {...props} />
-      <Tween frame={{ x: hasDocks ? 148 : 14, y: sceneHeight - 83, width: 64, height: 77 }} durationMs={450}>
-        <ScenePet width={64} />
-      </Tween>
-      <Burst center={{ x: SCENE_WIDTH / 2, y: pond.y }} size={240} isActive={phase === 'right'} />
+      <Burst
+        center={{ x: SCENE_WIDTH / 2, y: farShoreY - 30 }}
+        size={220}
+        delayMs={LANDING_DELAY_MS}
+        isActive={phase === 'right'}
+      />
     </>
   );
 }
 
-export const view: GameView<OddEvenData, OddEvenMove> = { Scene, backdrop, playOutMs: 1600 };
+export const view: GameView<OddEvenData, OddEvenMove> = { Scene, backdrop, playOutMs: 2200 };

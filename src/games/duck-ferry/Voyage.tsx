@@ -1,41 +1,56 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import Animated, { css, useReducedMotion } from 'react-native-reanimated';
+import { useReducedMotion } from 'react-native-reanimated';
+import { Box } from '../kit/Box';
+import { createCenteredFrame, type Frame, type Point } from '../kit/geometry';
 import { useSceneState } from '../kit/SceneContext';
+import { Tween } from '../kit/Tween';
 
-/** Clears the window on a tablet too. */
-const OFFSCREEN_DISTANCE = 460;
+export const CROSSING_DURATION_MS = 800;
+/** The time for reading a right answer's seating before the vessel leaves. */
+const DEPARTURE_DELAY_MS = 700;
+export const LANDING_DELAY_MS = DEPARTURE_DELAY_MS + CROSSING_DURATION_MS;
+const FAR_SHORE_SCALE = 0.5;
 
-/** A scene-sized layer that sails in from the left on mount, and off to the right after a right answer. */
-export function Voyage({ children }: { children: ReactNode }): ReactNode {
-  const { phase } = useSceneState();
-  const isMotionReduced = useReducedMotion();
-  const animation = phase === 'right' ? animations.depart : animations.arrive;
-  return <Animated.View style={[styles.layer, !isMotionReduced && animation]}>{children}</Animated.View>;
+interface VoyageProps {
+  /** The vessel at the near bank. */
+  frame: Frame;
+  destination: Point;
+  /** The landing from which the vessel returns on mount. Without one, it fades in. */
+  origin?: Point;
+  arrivalDelayMs?: number;
+  /** Crosses at once and then disappears, to make way for the next trip. */
+  isDismissed?: boolean;
+  children: ReactNode;
 }
 
-const animations = css.create({
-  arrive: {
-    animationName: css.keyframes({
-      from: { transform: [{ translateX: -OFFSCREEN_DISTANCE }] },
-      to: { transform: [{ translateX: 0 }] },
-    }),
-    animationDuration: 550,
-    animationTimingFunction: 'ease-out',
-  },
-  // The layer fades back in because a lesson, unlike a round, stays on its right answer.
-  depart: {
-    animationName: css.keyframes({
-      from: { opacity: 1, transform: [{ translateX: 0 }] },
-      '45%': { opacity: 1, transform: [{ translateX: OFFSCREEN_DISTANCE }] },
-      '50%': { opacity: 0, transform: [{ translateX: OFFSCREEN_DISTANCE }] },
-      '75%': { opacity: 0, transform: [{ translateX: 0 }] },
-      to: { opacity: 1, transform: [{ translateX: 0 }] },
-    }),
-    animationDelay: 750,
-    animationDuration: 1800,
-    animationTimingFunction: 'ease-in',
-  },
-});
-
-const styles = StyleSheet.create({ layer: { position: 'absolute', inset: 0, pointerEvents: 'none' } });
+/** Carries a vessel across the river after a right answer. `children` use scene coordinates. */
+export function Voyage({
+  frame,
+  destination,
+  origin,
+  arrivalDelayMs = 0,
+  isDismissed = false,
+  children,
+}: VoyageProps): ReactNode {
+  const { phase } = useSceneState();
+  const isMotionReduced = useReducedMotion();
+  const hasCrossed = isDismissed || (phase === 'right' && !isMotionReduced);
+  const getLandedFrame = (center: Point): Frame => createCenteredFrame(center, frame.width, frame.height);
+  return (
+    <Tween
+      frame={hasCrossed ? getLandedFrame(destination) : frame}
+      scale={hasCrossed ? FAR_SHORE_SCALE : 1}
+      from={{ opacity: 0, ...(origin && { ...getLandedFrame(origin), scale: FAR_SHORE_SCALE }) }}
+      delayMs={phase === 'right' ? DEPARTURE_DELAY_MS : arrivalDelayMs}
+      durationMs={CROSSING_DURATION_MS}
+    >
+      <Tween
+        frame={{ ...frame, x: 0, y: 0 }}
+        opacity={isDismissed ? 0 : 1}
+        delayMs={isDismissed ? CROSSING_DURATION_MS : 0}
+      >
+        <Box frame={{ ...frame, x: -frame.x, y: -frame.y }}>{children}</Box>
+      </Tween>
+    </Tween>
+  );
+}

@@ -1,10 +1,10 @@
 import { createRange } from '../../engine/arrays';
 import type { Point } from '../kit/geometry';
-import { getPondPose, type HarborLayout } from './layout';
+import { getBankPose, type RiverLayout } from './layout';
 
 export interface Flock {
   duckCount: number;
-  /** The size of the fleet, which also sets the size of the ducks. */
+  /** The seat count of the ferry, which also sets the size of the ducks. */
   capacity: number;
   /** Indices of the boarded ducks, in seat order. */
   boardedDucks: number[];
@@ -17,18 +17,21 @@ interface Touch {
   groupSize: number;
 }
 
-/** Returns the indices of the `groupSize` swimming ducks that are nearest to `point`. */
+export function listWaitingDucks({ duckCount, boardedDucks }: Flock): number[] {
+  return createRange(duckCount).filter((duckIndex) => !boardedDucks.includes(duckIndex));
+}
+
+/** Returns the indices of the `groupSize` waiting ducks that are nearest to `point`. */
 export function pickDucks(
-  harbor: HarborLayout,
+  river: RiverLayout,
   flock: Flock,
   { point, maxDistance, groupSize }: Touch,
 ): number[] {
   const getDistance = (duckIndex: number): number => {
-    const { x, y } = getPondPose(harbor, flock.capacity, duckIndex);
+    const { x, y } = getBankPose(river, flock.capacity, duckIndex);
     return Math.hypot(x - point.x, y - point.y);
   };
-  const nearestDucks = createRange(flock.duckCount)
-    .filter((duckIndex) => !flock.boardedDucks.includes(duckIndex))
+  const nearestDucks = listWaitingDucks(flock)
     .sort((first, second) => getDistance(first) - getDistance(second))
     .slice(0, groupSize);
   return nearestDucks.some((duckIndex) => getDistance(duckIndex) <= maxDistance) ? nearestDucks : [];

@@ -14,7 +14,7 @@ import {
 } from './model';
 
 const SORTING_PROMPTS = {
-  flocks: 'Tap the ducks, or sweep over them, until they are all in boats.',
+  flocks: 'Tap the ducks, or sweep over them, until they are all on the ferry.',
   numerals: 'Swipe the front duck toward a dock, or tap the dock.',
 };
 
@@ -48,7 +48,7 @@ function judgeLoad({ parity, lowerBound, upperBound }: LoadData, { boardedDucks 
 
 function judgeSplit({ duckCount }: SplitData, { seatCounts: [upper, lower] }: OddEvenMove): Verdict {
   if (upper === 0 || lower === 0)
-    return { outcome: 'incomplete', prompt: 'Pull out both rafts to give them seats first.' };
+    return { outcome: 'incomplete', prompt: 'Slide across both rafts to give them seats first.' };
   const childAnswer = `${upper} + ${lower}`;
   if (upper !== lower) return { outcome: 'wrong', childAnswer, slipId: 'unequal-addends' };
   if (upper + lower === duckCount) return { outcome: 'right' };

@@ -1,7 +1,7 @@
 import type { SceneProps } from '../types';
 
 export const PARITIES = ['odd', 'even'] as const;
-/** Ducks that the small and the large fleet of two-seat boats can carry. */
+/** Ducks that the small and the large ferry can carry. */
 export const SMALL_CAPACITY = 10;
 export const LARGE_CAPACITY = 20;
 export const MAX_RAFT_SEATS = LARGE_CAPACITY / 2;

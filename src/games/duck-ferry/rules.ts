@@ -30,7 +30,7 @@ function listFlockKinds(minSize: number, capacity: number): Kind[] {
       },
     },
     {
-      id: 'load-boats',
+      id: 'load-ferry',
       standards: STANDARDS,
       generate: ({ random, isEasy }) =>
         createLoadItem(random.pickInteger(minSize - 2, getMaxSize(isEasy) - LOAD_RANGE), capacity),
@@ -90,7 +90,7 @@ export const rules: GameRules<OddEvenData, OddEvenMove> = {
         'Grab a handful of spoons and pair them up. If one is left, call out "odd one out!" If not, call "even!" Add one spoon and play again.',
     },
     'unequal-addends': {
-      hint: 'One raft is longer than the other. Equal rafts have the same number of seats.',
+      hint: 'One raft has more seats than the other. Equal rafts have the same number.',
       description: 'Splitting an even number into unequal parts',
       activity:
         'Deal 12 crackers onto two plates, one and one. Count each plate and write 12 = 6 + 6. Then let your child predict 14 and 16 before dealing.',

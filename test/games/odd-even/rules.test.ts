@@ -1,5 +1,6 @@
 import { createRange } from '../../../src/engine/arrays';
 import { pickDucks } from '../../../src/games/duck-ferry/boarding';
+import { getBenchSeatPose, getDeckPlan, listBenchPivots } from '../../../src/games/duck-ferry/ferryLayout';
 import {
   createFlocksItem,
   createLoadItem,
@@ -7,18 +8,16 @@ import {
   createSplitItem,
 } from '../../../src/games/duck-ferry/items';
 import { judgeMove } from '../../../src/games/duck-ferry/judge';
+import { getBankPose, getRiverLayout } from '../../../src/games/duck-ferry/layout';
+import { EMPTY_MOVE } from '../../../src/games/duck-ferry/model';
 import {
-  getBoatFrame,
-  getBoatSeatPose,
-  getHarborLayout,
-  getPondPose,
+  getRaftFrame,
   getSeatCountAtPoint,
   listRaftSeatPoses,
-} from '../../../src/games/duck-ferry/layout';
-import { EMPTY_MOVE } from '../../../src/games/duck-ferry/model';
+} from '../../../src/games/duck-ferry/raftLayout';
 import { containsPoint } from '../../../src/games/kit/geometry';
 
-const HARBOR = getHarborLayout(500);
+const RIVER = getRiverLayout(500);
 
 function judgeItem({ data }, moveChanges) {
   return judgeMove(data, { ...EMPTY_MOVE, ...moveChanges });
@@ -53,48 +52,51 @@ describe('judging', () => {
 });
 
 describe.each([10, 20])('layout for a capacity of %i', (capacity) => {
-  const pondPoses = createRange(capacity).map((duckIndex) => getPondPose(HARBOR, capacity, duckIndex));
+  const bankPoses = createRange(capacity).map((duckIndex) => getBankPose(RIVER, capacity, duckIndex));
 
-  test('7 ducks fill three boats and leave one duck alone in the fourth', () => {
-    const seatPoses = createRange(7).map((seatIndex) => getBoatSeatPose(HARBOR, capacity, seatIndex));
-    const duckCounts = createRange(5).map(
-      (boatIndex) =>
-        seatPoses.filter((pose) => containsPoint(getBoatFrame(HARBOR, capacity, boatIndex), pose)).length,
-    );
-    expect(duckCounts).toEqual([2, 2, 2, 1, 0]);
+  test('7 ducks fill three benches and leave one duck alone on the fourth', () => {
+    const plan = getDeckPlan(capacity);
+    const width = plan.benchWidth;
+    const seatPoses = createRange(7).map((seatIndex) => getBenchSeatPose(plan, seatIndex));
+    const duckCounts = listBenchPivots(plan)
+      .map(({ x, y }) => ({ x: x - width / 2, y: y - width / 2, width, height: width / 2 }))
+      .map((seatsFrame) => seatPoses.filter((pose) => containsPoint(seatsFrame, pose)).length);
+    expect(duckCounts.slice(0, 5)).toEqual([2, 2, 2, 1, 0]);
   });
 
-  test('every swimming duck is inside the pond', () => {
-    expect(pondPoses.filter((pose) => !containsPoint(HARBOR.pond, pose))).toEqual([]);
+  test('every waiting duck is on the bank', () => {
+    expect(bankPoses.filter((pose) => !containsPoint(RIVER.bank, pose))).toEqual([]);
   });
 
-  test('no swimming duck hides another', () => {
-    const distances = pondPoses.flatMap((pose, index) =>
-      pondPoses.slice(0, index).map(({ x, y }) => Math.hypot(x - pose.x, y - pose.y)),
+  test('no waiting duck hides another', () => {
+    const distances = bankPoses.flatMap((pose, index) =>
+      bankPoses.slice(0, index).map(({ x, y }) => Math.hypot(x - pose.x, y - pose.y)),
     );
-    expect(Math.min(...distances)).toBeGreaterThan(0.9 * pondPoses[0].size);
+    expect(Math.min(...distances)).toBeGreaterThan(0.9 * bankPoses[0].size);
   });
 });
 
 test('touching a raft seat makes it the last seat', () => {
-  expect(listRaftSeatPoses(HARBOR, [10, 0]).map(getSeatCountAtPoint)).toEqual(createRange(10, 1));
+  expect(
+    listRaftSeatPoses(RIVER, [10, 0]).map((pose) => getSeatCountAtPoint(getRaftFrame(RIVER, 0), pose)),
+  ).toEqual(createRange(10, 1));
 });
 
 describe('boarding', () => {
-  const touch = { point: getPondPose(HARBOR, 10, 2), maxDistance: 28, groupSize: 2 };
+  const touch = { point: getBankPose(RIVER, 10, 2), maxDistance: 28, groupSize: 2 };
 
   test('a touch picks the touched duck and one partner', () => {
-    expect(pickDucks(HARBOR, { duckCount: 5, capacity: 10, boardedDucks: [] }, touch)).toEqual([
+    expect(pickDucks(RIVER, { duckCount: 5, capacity: 10, boardedDucks: [] }, touch)).toEqual([
       2,
       expect.any(Number),
     ]);
   });
 
   test('the last duck of an odd flock boards alone', () => {
-    expect(pickDucks(HARBOR, { duckCount: 3, capacity: 10, boardedDucks: [0, 1] }, touch)).toEqual([2]);
+    expect(pickDucks(RIVER, { duckCount: 3, capacity: 10, boardedDucks: [0, 1] }, touch)).toEqual([2]);
   });
 
   test('a sweep over empty water picks nothing', () => {
-    expect(pickDucks(HARBOR, { duckCount: 5, capacity: 10, boardedDucks: [2, 0] }, touch)).toEqual([]);
+    expect(pickDucks(RIVER, { duckCount: 5, capacity: 10, boardedDucks: [2, 0] }, touch)).toEqual([]);
   });
 });

@@ -29,25 +29,28 @@ async function tapDock(driver: SceneDriver, value: number) {
 // In each of these, an `error` of 1 makes the answer wrong.
 async function playFlocks(driver: SceneDriver, error: number) {
   for (let flockIndex = 0; flockIndex < 2; flockIndex++) {
-    const [swimmingCount] = await readLabelNumbers(driver, /^Pond/);
-    for (let count = 0; count < swimmingCount; count += 2) await driver.tapElement(/^Pond/);
-    const [, unpairedCount = 0] = await readLabelNumbers(driver, /^Boats/);
+    const [waitingCount] = await readLabelNumbers(driver, /^Bank/);
+    for (let count = 0; count < waitingCount; count += 2) await driver.tapElement(/^Bank/);
+    const [, unpairedCount = 0] = await readLabelNumbers(driver, /^Ferry/);
     await tapDock(driver, unpairedCount + error);
   }
 }
 
 async function playLoad(driver: SceneDriver, error: number) {
-  const [pairCount, unpairedCount = 0] = await readLabelNumbers(driver, /^Boats/);
+  const [pairCount, unpairedCount = 0] = await readLabelNumbers(driver, /^Ferry/);
   const difference = listValidLoads(await driver.readQuestion())[0] + error - 2 * pairCount - unpairedCount;
   for (let count = 0; count < Math.abs(difference); count++)
-    await driver.tapElement(difference > 0 ? /^Pond/ : 'Send a duck back');
+    await driver.tapElement(difference > 0 ? /^Bank/ : 'Send a duck back');
   await driver.tapElement('Sail!');
 }
 
 async function playSplit(driver: SceneDriver, error: number) {
   const [duckCount] = await readLabelNumbers(driver, /^Flock/);
-  // A raft's row is twelve seats wide, and its first seat is centered two seats from the left.
-  const getSeatPoint = (seatCount: number) => ({ x: (seatCount + 1) / 12, y: 0.5 });
+  // A raft has two rows of five seats.
+  const getSeatPoint = (seatCount: number) => ({
+    x: (((seatCount - 1) % 5) + 0.5) / 5,
+    y: seatCount > 5 ? 0.75 : 0.25,
+  });
   await driver.touchPath(/^Top raft/, [getSeatPoint(duckCount / 2)]);
   await driver.touchPath(/^Bottom raft/, [getSeatPoint(duckCount / 2 - error)]);
   await driver.tapElement('Sail!');
