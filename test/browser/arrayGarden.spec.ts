@@ -1,10 +1,9 @@
 import { expect, getButton, openScenario, test } from './support/fixtures';
 import { pauseClock, startRound } from './support/roundPlayer';
 
-test('Array Garden: dragging across the soil plants a bed', async ({ page }) => {
+test('Array Garden: dragging across the field plants a bed', async ({ page }) => {
   await openScenario(page, 'all-open', { level: 1 });
-  const { driver, answerItem } = await startRound(page, 'arrays');
-  while (!(await driver.readQuestion()).startsWith('Plant')) await answerItem(true);
+  const { driver } = await startRound(page, 'arrays');
   await pauseClock(page);
 
   await driver.touchPath('Garden: empty', [

@@ -17,7 +17,8 @@ export type ArraysContent = ItemContent<ArraysData, ArraysMove>;
 type Focus = 'first-row' | 'first-column' | 'rows' | 'totals';
 
 function createStep(text: string, focus: Focus, move: Partial<ArraysMove>): Step<ArraysMove> {
-  return { text, focus, move: { ...EMPTY_MOVE, ...move } };
+  const isGrown = focus === 'rows' || focus === 'totals';
+  return { text, focus, move: { ...EMPTY_MOVE, isGrown, ...move } };
 }
 
 function listTotalSteps(bed: Bed, crop: Crop): Step<ArraysMove>[] {
@@ -76,31 +77,32 @@ export function createColumnsItem(bed: Bed, crop: Crop): ArraysContent {
   };
 }
 
-export function createCountItem(bed: Bed, crop: Crop): ArraysContent {
+export function createFromPlanItem(bed: Bed, crop: Crop): ArraysContent {
   const item = createRowsItem(bed, crop);
   return {
     ...item,
-    text: `Add up the rows.\nHow many ${crop}?`,
+    text: `Copy the seed packet.\nHow many ${crop}?`,
     summary: `How many plants are in ${formatBed(bed)}?`,
-    hint: 'Count the sprouts in one row. Every row has the same number, so add it again for each row.',
-    steps: [
-      createStep(`Count across the first row. It has ${bed.columnCount} sprouts.`, 'first-row', { bed }),
-      createStep(`Count down the side. There are ${bed.rowCount} equal rows.`, 'first-column', { bed }),
-      ...listTotalSteps(bed, crop),
-    ],
-    data: { ...item.data, task: 'count' },
+    hint: 'Match the rows on the packet. Every row has the same number, so add it again for each row.',
+    steps: listPlantSteps(
+      bed,
+      crop,
+      `Count across the packet. Plant ${bed.columnCount} in the first row.`,
+      `Count down the packet. Make ${bed.rowCount} equal rows.`,
+    ),
+    data: { ...item.data, showsPlan: true },
   };
 }
 
 export function createWriteSumItem(bed: Bed, crop: Crop): ArraysContent {
-  const item = createCountItem(bed, crop);
+  const item = createFromPlanItem(bed, crop);
   return {
     ...item,
-    text: 'Pick a basket for each row.\nThen add them up.',
+    text: 'Copy the seed packet. Add\na basket for each row.',
     summary: `Write ${formatBed(bed)} as a sum of equal numbers.`,
-    hint: 'Count the sprouts in one row. Tap the basket with that number once for every row.',
+    hint: 'Match the packet, then count one row. Tap the basket with that number once for every row.',
     answer: `${formatSum(bed)} = ${countPlants(bed)}`,
-    data: { ...item.data, task: 'write-sum', isOrientationFixed: false },
+    data: { ...item.data, task: 'write-sum' },
   };
 }
 
@@ -161,9 +163,9 @@ export function createShareIntoRowsItem(bed: Bed, crop: Crop): ArraysContent {
   return {
     ...item,
     text: `Plant ${countPlants(bed)} ${crop}\nin ${bed.rowCount} equal rows.`,
-    hint: `Start ${bed.rowCount} rows with one sprout each. Make all the rows longer until you have enough.`,
+    hint: `Start ${bed.rowCount} rows with one plant each. Make all the rows longer until you have enough.`,
     steps: [
-      createStep(`Start ${bed.rowCount} rows with 1 sprout in each.`, 'first-column', {
+      createStep(`Start ${bed.rowCount} rows with 1 plant in each.`, 'first-column', {
         bed: { ...bed, columnCount: 1 },
       }),
       createStep(

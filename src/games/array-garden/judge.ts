@@ -25,15 +25,19 @@ function findTotalSlipId(bed: Bed, total: number): string | undefined {
 }
 
 function findIncompletePrompt({ task }: ArraysData, move: ArraysMove): string | undefined {
-  if (countPlants(move.bed) === 0) return 'Drag across the soil to plant your rows first.';
+  if (countPlants(move.bed) === 0) return 'Drive the tractor across the field to plant your rows first.';
   if (task === 'write-sum' && move.addends.length === 0) return 'Tap a basket for each row first.';
-  if (task !== 'arrange' && move.digits === '') return 'How many will grow? Tap the number keys.';
+  if (task !== 'arrange' && move.digits === '')
+    return 'How many slots does the crate need? Tap the number keys.';
   return undefined;
 }
 
 /** A sum may add the rows or the columns. */
 function matchesSum(data: ArraysData, addends: number[]): boolean {
-  return addends.every((addend) => matchesBed(data, { rowCount: addends.length, columnCount: addend }));
+  const unorientedData = { ...data, isOrientationFixed: false };
+  return addends.every((addend) =>
+    matchesBed(unorientedData, { rowCount: addends.length, columnCount: addend }),
+  );
 }
 
 export function judgeMove(data: ArraysData, move: ArraysMove): Verdict {

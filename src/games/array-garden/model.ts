@@ -14,20 +14,24 @@ export interface Bed {
 
 export interface ArraysData {
   /**
-   * `plant`: plant `bed` and key in its total. `count`: key in the total of the planted `bed`.
-   * `write-sum`: write the planted `bed` as equal addends, with their total. `arrange`: plant a given total.
+   * `plant`: plant `bed` and key in its total. `write-sum`: plant `bed`, then write it as equal addends
+   * with their total. `arrange`: plant a given total.
    */
-  task: 'plant' | 'count' | 'write-sum' | 'arrange';
+  task: 'plant' | 'write-sum' | 'arrange';
   bed: Bed;
   crop: Crop;
   /** True when the question names rows or columns, so that the transposed bed is wrong. */
   isOrientationFixed: boolean;
   /** Shows the multiplication beside the sum. */
   showsProduct: boolean;
+  /** The seed packet pictures `bed`, because the question does not describe it. */
+  showsPlan?: boolean;
 }
 
 export interface ArraysMove {
   bed: Bed;
+  /** True once planting is finished. */
+  isGrown: boolean;
   addends: number[];
   /** True once the equals sign follows `addends`. */
   isSumClosed: boolean;
@@ -36,6 +40,7 @@ export interface ArraysMove {
 
 export const EMPTY_MOVE: ArraysMove = {
   bed: { rowCount: 0, columnCount: 0 },
+  isGrown: false,
   addends: [],
   isSumClosed: false,
   digits: '',
@@ -47,10 +52,6 @@ export function countPlants({ rowCount, columnCount }: Bed): number {
 
 export function isSameBed(first: Bed, second: Bed): boolean {
   return first.rowCount === second.rowCount && first.columnCount === second.columnCount;
-}
-
-export function isPlantedByChild({ task }: ArraysData): boolean {
-  return task === 'plant' || task === 'arrange';
 }
 
 export function listRowAddends({ rowCount, columnCount }: Bed): number[] {

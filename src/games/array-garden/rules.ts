@@ -2,7 +2,7 @@ import { createRange } from '../../engine/arrays';
 import type { GameRules, ItemKind } from '../types';
 import {
   createColumnsItem,
-  createCountItem,
+  createFromPlanItem,
   createFromProductItem,
   createFromSumItem,
   createFromTotalItem,
@@ -11,13 +11,12 @@ import {
   createWriteSumItem,
   type ArraysContent,
 } from './items';
-import { judgeMove } from './judge';
+import { judgeMove, matchesBed } from './judge';
 import {
   countPlants,
   CROPS,
   EMPTY_MOVE,
   FIELD_SIZE,
-  isPlantedByChild,
   type ArraysData,
   type ArraysMove,
   type Bed,
@@ -56,7 +55,7 @@ export const rules: GameRules<ArraysData, ArraysMove> = {
       objective: 'Plant small gardens in equal rows.',
       kinds: [
         createKind('plant-rows', createRowsItem, { bedRange: SMALL_RANGE }),
-        createKind('count', createCountItem, { bedRange: SMALL_RANGE }),
+        createKind('from-plan', createFromPlanItem, { bedRange: SMALL_RANGE }),
       ],
     },
     {
@@ -64,7 +63,7 @@ export const rules: GameRules<ArraysData, ArraysMove> = {
       kinds: [
         createKind('plant-rows', createRowsItem),
         createKind('plant-columns', createColumnsItem),
-        createKind('count', createCountItem),
+        createKind('from-plan', createFromPlanItem),
       ],
     },
     {
@@ -100,7 +99,7 @@ export const rules: GameRules<ArraysData, ArraysMove> = {
         'Lay out 4 rows of 3 crackers under a napkin. Slide it down a row at a time while your child counts on: 3, 6, 9, 12.',
     },
   },
-  createInitialMove: (data) => (isPlantedByChild(data) ? EMPTY_MOVE : { ...EMPTY_MOVE, bed: data.bed }),
-  createRetryMove: (_data, { bed }) => ({ ...EMPTY_MOVE, bed }),
+  createInitialMove: () => EMPTY_MOVE,
+  createRetryMove: (data, { bed }) => ({ ...EMPTY_MOVE, bed, isGrown: matchesBed(data, bed) }),
   judgeMove,
 };

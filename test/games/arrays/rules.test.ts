@@ -1,4 +1,11 @@
-import { countRipePlants, formatSignText, getRowMarker } from '../../../src/games/array-garden/display';
+import { createRange } from '../../../src/engine/arrays';
+import { getCrateLayout, getHarvestPose } from '../../../src/games/array-garden/crateLayout';
+import {
+  countCrateSlots,
+  formatSignText,
+  getRowMarker,
+  isHarvested,
+} from '../../../src/games/array-garden/display';
 import {
   createFromSumItem,
   createFromTotalItem,
@@ -8,12 +15,13 @@ import {
 import { judgeMove } from '../../../src/games/array-garden/judge';
 import { getBedAtPoint, getBedFrame, getFieldFrame } from '../../../src/games/array-garden/layout';
 import { EMPTY_MOVE } from '../../../src/games/array-garden/model';
+import { containsPoint } from '../../../src/games/kit/geometry';
 
 const THREE_BY_FOUR = { rowCount: 3, columnCount: 4 };
 const FOUR_BY_THREE = { rowCount: 4, columnCount: 3 };
 
 function createState(createItem, moveChanges, phase = 'asking'): any {
-  const move = { ...EMPTY_MOVE, bed: THREE_BY_FOUR, digits: '12', ...moveChanges };
+  const move = { ...EMPTY_MOVE, bed: THREE_BY_FOUR, isGrown: true, digits: '12', ...moveChanges };
   return { item: createItem(THREE_BY_FOUR, 'carrots'), move, phase };
 }
 
@@ -51,8 +59,23 @@ describe('judging', () => {
 });
 
 describe('display', () => {
-  test('a total that is too low ripens only that many plants', () => {
-    expect(countRipePlants(createState(createRowsItem, { digits: '7' }, 'wrong'))).toBe(7);
+  test('the entered total is the slot count of the crate', () => {
+    expect(countCrateSlots(createState(createRowsItem, { digits: '7' }, 'wrong'))).toBe(7);
+  });
+
+  test.each([
+    [0, 0],
+    [7, 7],
+    [12, 12],
+    [99, 12],
+  ])('a crate of %i slots holds %i of 12 crops', (slotCount, expectedCount) => {
+    const crate = getCrateLayout(500, slotCount);
+    const poses = createRange(12).map((index) => getHarvestPose(crate, index));
+    expect(poses.filter((pose) => containsPoint(crate.frame, pose))).toHaveLength(expectedCount);
+  });
+
+  test('a wrong bed is not harvested', () => {
+    expect(isHarvested(createState(createRowsItem, { bed: FOUR_BY_THREE }, 'wrong'))).toBe(false);
   });
 
   test('a wrong answer shows row lengths rather than running totals', () => {
@@ -65,7 +88,7 @@ describe('display', () => {
   });
 
   test('an arranged bed hides its total until it is committed', () => {
-    expect(formatSignText(createState(createFromTotalItem, {}))).toBe('3 rows of 4');
+    expect(formatSignText(createState(createFromTotalItem, { isGrown: false }))).toBe('3 rows of 4');
   });
 
   test('a committed arrangement shows the product beside the sum', () => {

@@ -2,6 +2,7 @@ import { createRange } from '../../../src/engine/arrays';
 import type { ArraysData, ArraysMove } from '../../../src/games/array-garden/model';
 import { enterNumber, parseNumbers, type GameSpec, type SceneDriver } from '../gameSpec';
 
+const KEYPAD_WAIT_MS = 500;
 /** Every bed that fits the field, as [rowCount, columnCount]. */
 const ALL_SIZES = createRange(5, 1).flatMap((rowCount) =>
   createRange(5, 1).map((columnCount) => [rowCount, columnCount]),
@@ -22,7 +23,7 @@ function listValidSizes(question: string) {
 
 function createMove([rowCount, columnCount]: number[], total = rowCount * columnCount): ArraysMove {
   const addends = Array(rowCount).fill(columnCount);
-  return { bed: { rowCount, columnCount }, addends, isSumClosed: true, digits: String(total) };
+  return { bed: { rowCount, columnCount }, isGrown: true, addends, isSumClosed: true, digits: String(total) };
 }
 
 function listRightMoves({ text, data: { bed } }) {
@@ -31,8 +32,9 @@ function listRightMoves({ text, data: { bed } }) {
   return [move, { ...move, addends: Array(bed.columnCount).fill(bed.rowCount) }];
 }
 
-async function readPlantedSize(driver: SceneDriver) {
-  return parseNumbers((await driver.listLabels()).find((label) => label.startsWith('Garden')));
+/** Reads the seed packet, or on a second try the garden that has already grown. */
+async function readPicturedSize(driver: SceneDriver) {
+  return parseNumbers((await driver.listLabels()).findLast((label) => /^(Garden|Seed packet)/.test(label)));
 }
 
 async function plantBed(driver: SceneDriver, rowCount: number, columnCount: number) {
@@ -54,15 +56,10 @@ export const spec: GameSpec<ArraysData, ArraysMove> = {
     return {
       plant: [...wrongBeds, ...wrongTotals],
       arrange: wrongBeds,
-      count: wrongTotals,
-      'write-sum': [...wrongTotals, { ...createMove(rightSizes[0]), addends: [2, 3] }],
+      'write-sum': [...wrongBeds, ...wrongTotals, { ...createMove(rightSizes[0]), addends: [2, 3] }],
     }[shown.data.task];
   },
-  createRandomMove: ({ text, data: { bed } }, random) =>
-    createMove(
-      text.startsWith('Plant') ? random.pickElement(ALL_SIZES) : [bed.rowCount, bed.columnCount],
-      random.pickInteger(4, 25),
-    ),
+  createRandomMove: (_shown, random) => createMove(random.pickElement(ALL_SIZES), random.pickInteger(4, 25)),
   isInRange: ({ sourceLevel, data: { bed } }) => {
     const [maxRowCount, maxColumnCount] = sourceLevel === 1 ? [3, 4] : [5, 5];
     return (
@@ -73,18 +70,25 @@ export const spec: GameSpec<ArraysData, ArraysMove> = {
   },
   playItem: async (driver, isCorrect) => {
     const question = await driver.readQuestion();
-    const isPlanting = question.startsWith('Plant');
-    const [rowCount, columnCount] = isPlanting ? listValidSizes(question)[0] : await readPlantedSize(driver);
+    const isBedDescribed = question.startsWith('Plant');
+    const [rowCount, columnCount] = isBedDescribed
+      ? listValidSizes(question)[0]
+      : await readPicturedSize(driver);
     const error = isCorrect ? 0 : 1;
     if (question.includes('equal rows')) {
       await plantBed(driver, rowCount, columnCount - error);
-      await driver.tapElement('Grow!');
+      await driver.tapElement('Harvest!');
       return;
     }
-    if (isPlanting) await plantBed(driver, rowCount, columnCount);
+    if ((await driver.listLabels()).includes('Grow!')) {
+      await plantBed(driver, rowCount, columnCount);
+      await driver.tapElement('Grow!');
+      await driver.advanceTime(KEYPAD_WAIT_MS);
+    }
     if (question.includes('basket')) {
       for (let row = 0; row < rowCount; row++) await driver.tapElement(`Basket of ${columnCount}`);
       await driver.tapElement('Add them up');
+      await driver.advanceTime(KEYPAD_WAIT_MS);
     }
     await enterNumber(driver, rowCount * columnCount - error);
   },

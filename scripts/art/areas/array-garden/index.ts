@@ -26,24 +26,59 @@ const backdrop = createBackdrop(`
   ${drawCloud(186, 268, 0.55)}${drawCloud(34, 250, 0.8)}${drawCloud(446, 226, 0.8)}${drawCloud(290, 190, 0.7)}
   <path d="M0 330q90-22 200 6t280-14v90H0z" fill="#8ED07C"/>${windmill}${barn}
   <path d="M0 352q130-14 250-6t230-4V920H0z" fill="url(#lawn)"/>
-  ${drawScenery('deciduous-tree', 62, 360, 62)}${drawScenery('deciduous-tree', 446, 356, 70)}${drawScenery('tractor', 276, 354, 36)}
+  ${drawScenery('deciduous-tree', 62, 360, 62)}${drawScenery('deciduous-tree', 446, 356, 70)}${drawScenery('cow', 280, 356, 36)}
   ${drawRepeated(64, (index) => `<path d="M${(index * 131) % 480} ${410 + ((index * 67) % 330)}l-3-7m6 7v-9m3 9l3-7" stroke="#3E9E45" stroke-width="1.8" opacity=".5"/>`)}
   <path d="M0 748q120-18 240-6t240-6V920H0z" fill="#F0D7A2" stroke="#D9B676" stroke-width="4"/>
   ${drawRepeated(16, (index) => `<rect x="${(index * 109) % 470}" y="${764 + ((index * 47) % 130)}" width="${26 + (index % 3) * 7}" height="14" rx="7" fill="#DDBD80" opacity=".7"/>`)}
-  ${drawScenery('snail', 86, 676, 30)}${drawScenery('tulip', 404, 672, 28)}${drawScenery('blossom', 84, 610, 22)}
+  ${drawScenery('snail', 110, 728, 30)}${drawScenery('tulip', 200, 724, 26)}${drawScenery('tulip', 222, 728, 22)}${drawScenery('baby-chick', 330, 730, 26)}${drawScenery('rabbit', 384, 730, 42)}
   ${drawScenery('mushroom', 26, 600, 30)}${drawScenery('butterfly', 452, 520, 30)}${drawScenery('rooster', 28, 820, 52)}${drawScenery('potted-plant', 452, 820, 50)}
 `);
 
-const soil = createSvg(
-  276,
-  256,
-  `${defineGradient('plank', '#E9B877', '#C98F4E')}${defineGradient('earth', '#8F5C31', '#7A4A25')}
-  <rect x="1" y="1" width="274" height="254" rx="14" fill="url(#plank)" stroke="#8A5426" stroke-width="2"/>
-  <rect x="8" y="8" width="260" height="240" rx="9" fill="url(#earth)" stroke="#5E3718" stroke-width="1.5"/>
-  ${drawRepeated(5, (row) => `<rect x="13" y="${14 + row * 48}" width="250" height="37" rx="17" fill="#A46E3C" opacity=".55"/>`)}
-  ${drawRepeated(60, (index) => `<circle cx="${16 + ((index * index * 7 + index * 53) % 244)}" cy="${16 + ((index * 89) % 226)}" r="${1 + (index % 2) * 0.6}" fill="${index % 3 ? '#5E3718' : '#D1A06A'}" opacity=".5"/>`)}
-  ${drawRepeated(25, (index) => `<ellipse cx="${34 + (index % 5) * 52}" cy="${38 + Math.floor(index / 5) * 48}" rx="8" ry="4" fill="#55300F" opacity=".6"/>`)}
-  ${drawRepeated(4, (index) => `<rect x="${1 + (index % 2) * 261}" y="${1 + Math.floor(index / 2) * 241}" width="13" height="13" rx="4" fill="#F3CF97" stroke="#8A5426" stroke-width="2"/>`)}`,
+// Each dot marks a cell of 52 × 48 units that can be planted.
+const meadow = createSvg(
+  260,
+  240,
+  `${drawRepeated(5, (row) => `<rect y="${3 + row * 48}" width="260" height="42" rx="21" fill="#D6F59A" opacity=".55"/>`)}
+  ${drawRepeated(25, (index) => `<g transform="translate(${26 + (index % 5) * 52} ${28 + Math.floor(index / 5) * 48})"><path d="M-11 4q11-15 22 0q-11 5-22 0z" fill="#A46E3C"/><ellipse cy="-1" rx="4" ry="2" fill="#5E3718"/></g>`)}`,
+  1.5,
+);
+
+const furrow = createSvg(
+  260,
+  48,
+  `${defineGradient('earth', '#A8713D', '#86532A', '#633A19')}<rect width="260" height="48" fill="url(#earth)"/>
+  ${drawRepeated(40, (index) => `<circle cx="${(index * 53) % 260}" cy="${4 + ((index * 17) % 40)}" r="1.2" fill="${index % 3 ? '#5E3718' : '#D1A06A'}" opacity=".6"/>`)}
+  ${drawRepeated(5, (index) => `<ellipse cx="${26 + index * 52}" cy="28" rx="14" ry="8" fill="#46260C" stroke="#BC8850" stroke-width="2.5"/>`)}`,
+);
+
+function drawWheel(x: number, y: number, radius: number): string {
+  return `<g transform="translate(${x} ${y})"><circle r="${radius - 1.5}" fill="#39404F" stroke="#39404F" stroke-width="3" stroke-dasharray="4 3" stroke-linecap="butt"/>
+    <circle r="${radius * 0.52}" fill="#FFD54A" stroke="#C98A00" stroke-width="1.5"/><circle r="${radius * 0.16}" fill="#C98A00"/></g>`;
+}
+
+const tractor = createSvg(
+  96,
+  72,
+  `${defineGradient('paint', '#FF7461', '#D92F35')}<path d="M76 28V12h4" fill="none" stroke="#566072" stroke-width="5"/>
+  <circle cx="86" cy="7" r="5" fill="#fff" opacity=".85"/>
+  <path d="M8 22H44l6 5H84q9 0 9 9V54H8z" fill="url(#paint)" stroke="#8E1D24" stroke-width="2"/>
+  <path d="M56 27L52 17M46 19l11-5" stroke="#39404F" stroke-width="3.5"/><path d="M60 35v8M66 35v8M72 35v6" stroke="#8E1D24" stroke-width="2"/>
+  <circle cx="89" cy="36" r="4.5" fill="#FFF3B0" stroke="#8E1D24" stroke-width="1.5"/>${drawWheel(26, 50, 21)}${drawWheel(78, 58, 13)}`,
+);
+
+const wagon = createSvg(
+  270,
+  36,
+  `<path d="M240 8L268 14" stroke="#566072" stroke-width="5"/><rect x="1" y="1" width="252" height="13" rx="5" fill="#2FA7DD" stroke="#14628F" stroke-width="2"/>
+  ${drawWheel(48, 21, 14)}${drawWheel(206, 21, 14)}`,
+  2,
+);
+
+const seedPacket = createSvg(
+  124,
+  132,
+  `<path d="M3 7${'l5.9-5l5.9 5'.repeat(10)}V124q0 6-6 6H9q-6 0-6-6z" fill="#2E9E5B" stroke="#17633A" stroke-width="2"/>
+  <path d="M9 14H115" stroke="#D6F59A" stroke-width="2" stroke-dasharray="4 5"/><rect x="8" y="20" width="108" height="105" rx="10" fill="#FFF6DD"/>`,
   2,
 );
 
@@ -74,14 +109,7 @@ const basket = createSvg(
   <circle cx="41" cy="45" r="17" fill="#FFF6DD" stroke="#8A5426" stroke-width="2"/>`,
 );
 
-const wateringCan = createSvg(
-  42,
-  32,
-  `${defineGradient('enamel', '#6FE0F2', '#1BA3CF')}<path d="M10 12C-1 8-1 26 10 25" fill="none" stroke="#0E7396" stroke-width="3"/>
-  <g fill="url(#enamel)" stroke="#0E7396" stroke-width="1.5"><path d="M25 21L34 9l3 3L26 27z"/><path d="M32 8l4-4l5 7l-5 3z"/><rect x="8" y="8" width="19" height="22" rx="5"/></g><circle cx="17.5" cy="19" r="4" fill="#FFE066"/>`,
-);
-
 export const area: ArtArea = {
-  drawings: { backdrop, soil, fence, basket, wateringCan, ...plantDrawings },
+  drawings: { backdrop, meadow, furrow, tractor, wagon, seedPacket, fence, basket, ...plantDrawings },
   emoji: { bee: '1f41d' },
 };

@@ -1,16 +1,17 @@
 import { createSvg, defineGradient, drawMirrored, drawRepeated } from '../../svg';
 
 const LEAF_STYLE = 'fill="url(#leaf)" stroke="#2C7A2E" stroke-width="1.4"';
-const MOUND = '<path d="M11 43q15-13 30 0q-15 5-30 0z" fill="#B27B45" stroke="#5E3718" stroke-width="1.2"/>';
 
-/** Repeats `plant` in five cells of 52 × 48 units. */
-function createStrip(plant: string, ...cropColors: string[]): string {
-  const cells = drawRepeated(5, (index) => `<g transform="translate(${index * 52} 0)">${plant}</g>`);
+/** Draws `body` in a square of 52 units, with a smiling face centered at (26, `faceY`). */
+function createCrop(body: string, faceY: number, ...cropColors: string[]): string {
   return createSvg(
-    260,
-    48,
-    `${defineGradient('leaf', '#B4F26B', '#4DBB45')}${defineGradient('crop', ...cropColors)}${cells}`,
-    2,
+    52,
+    52,
+    `${defineGradient('leaf', '#B4F26B', '#4DBB45')}${defineGradient('crop', ...cropColors)}
+    <g transform="translate(-2.6 -.8) scale(1.1)">${body}<g transform="translate(0 ${faceY})">
+    ${drawMirrored(26, '<ellipse cx="21" cy="-1" rx="2" ry="2.5" fill="#3B2012"/><circle cx="21.5" cy="-2" r=".8" fill="#fff"/><ellipse cx="18" cy="3" rx="2.2" ry="1.4" fill="#FFB3A6" opacity=".85"/>')}
+    <path d="M23 2.4h6q-.5 4-3 4t-3-4z" fill="#6B1F14"/></g></g>`,
+    3.5,
   );
 }
 
@@ -25,31 +26,32 @@ function createFlower(petalCount: number, petalWidth: number, petalColor: string
 }
 
 export const plantDrawings = {
-  sprouts: createStrip(
-    `<path d="M26 39V24" stroke="#7ED957" stroke-width="4"/>${drawMirrored(26, `<path d="M26 27Q10 28 9 12Q25 10 26 27z" ${LEAF_STYLE}/>`)}${MOUND}`,
-  ),
-  carrots: createStrip(
-    `<g transform="rotate(18 26 26)">${drawMirrored(26, `<path d="M26 17Q14 15 14 5Q24 5 26 17z" ${LEAF_STYLE}/>`)}<path d="M26 17Q19 8 26 1Q33 8 26 17z" ${LEAF_STYLE}/>
-    <path d="M16 21q0-7 10-7t10 7q-2 15-10 26q-8-11-10-26z" fill="url(#crop)" stroke="#B5500A" stroke-width="1.5"/><path d="M18 24h6M28 30h5M22 36h4" stroke="#C95F10" stroke-width="1.5"/></g>`,
+  carrots: createCrop(
+    `${drawMirrored(26, `<path d="M26 16Q12 15 11 4Q24 4 26 16z" ${LEAF_STYLE}/>`)}<path d="M26 16Q18 8 26 1.5Q34 8 26 16z" ${LEAF_STYLE}/>
+    <path d="M12.5 22q0-9 13.5-9t13.5 9q-2 15-13.5 25q-11.5-10-13.5-25z" fill="url(#crop)" stroke="#B5500A" stroke-width="1.5"/><path d="M29 34h4M22 38h4" stroke="#C95F10" stroke-width="1.5"/>`,
+    23,
     '#FFB347',
     '#FF7A1A',
   ),
-  pumpkins: createStrip(
+  pumpkins: createCrop(
     `<path d="M26 16q-1-7 4-9" fill="none" stroke="#59B847" stroke-width="4.5"/>
     <g fill="url(#crop)" stroke="#B5500A" stroke-width="1.5">${drawMirrored(26, '<ellipse cx="17" cy="30" rx="12" ry="14.5"/>')}<ellipse cx="26" cy="30" rx="9.5" ry="15.5"/></g>
     <path d="M10 27q1-5 4-7" fill="none" stroke="#FFE2A8" stroke-width="2.2"/><path d="M25 14Q16 16 13 8Q22 5 25 14z" ${LEAF_STYLE}/>`,
+    30,
     '#FFC247',
     '#F57F17',
   ),
-  tomatoes: createStrip(
+  tomatoes: createCrop(
     `<ellipse cx="26" cy="29" rx="19" ry="16.5" fill="url(#crop)" stroke="#9E1F22" stroke-width="1.5"/><path d="M12 28q1-5 4-7" fill="none" stroke="#FFD0C7" stroke-width="2.6"/>
     <path d="M24 12l1-7h3v7l10-1l-6 5l4 6l-9-3l-7 4l1-7l-7-4z" ${LEAF_STYLE}/>`,
+    31,
     '#FF7461',
     '#E22F32',
   ),
-  cabbages: createStrip(
-    `<circle cx="26" cy="24" r="16" fill="url(#crop)" stroke="#3F9440" stroke-width="1.5"/><path d="M17 12q13 4 13 24M36 13q-6 2-9 7" fill="none" stroke="#6DBF5A" stroke-width="1.5"/>
-    ${drawMirrored(26, `<path d="M28 45Q4 46 4 21Q22 20 28 45z" ${LEAF_STYLE}/><path d="M23 41L10 27" stroke="#E3FBC0" stroke-width="1.4"/>`)}`,
+  cabbages: createCrop(
+    `<circle cx="26" cy="24" r="16" fill="url(#crop)" stroke="#3F9440" stroke-width="1.5"/><path d="M18 11q6 0 9 4M34 11q-4 1-7 4" fill="none" stroke="#6DBF5A" stroke-width="1.5"/>
+    ${drawMirrored(26, `<path d="M28 45Q4 46 4 23Q22 26 28 45z" ${LEAF_STYLE}/><path d="M22 41L10 30" stroke="#E3FBC0" stroke-width="1.4"/>`)}`,
+    20,
     '#EEFFCB',
     '#9EE07A',
   ),
