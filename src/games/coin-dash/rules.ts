@@ -69,6 +69,11 @@ const double = defineKind('double', 3, ({ random, isEasy }, coins) =>
   createDoubleItem(random.pickElement(isEasy ? [3, 4, 5, 6, 10] : coins), coins),
 );
 
+const subtractWithinTen = defineKind('subtract-within-ten', 1, ({ random, isEasy }, coins) => {
+  const difference = random.pickElement(coins);
+  return createSubtractionItem(random.pickInteger(1, isEasy ? 2 : 10 - difference), difference, coins);
+});
+
 const totalAcrossTen = defineKind('total', 11, ({ random, isEasy }, coins) => {
   const total = random.pickElement(coins);
   const first = isEasy ? 9 : random.pickInteger(total - 9, 9);
@@ -116,7 +121,12 @@ export const rules: GameRules<CoinDashData, CoinDashMove> = {
     { objective: 'Grab coins to add up to 10.', kinds: [twoCoinsToTen, totalToTen] },
     {
       objective: 'Find the missing coin, up to 20.',
-      kinds: [defineTeenKind('missing-addend', createMissingAddendItem), missingTeen, double],
+      kinds: [
+        defineTeenKind('missing-addend', createMissingAddendItem),
+        missingTeen,
+        double,
+        subtractWithinTen,
+      ],
     },
     {
       objective: 'Fill a ten to add past it.',
