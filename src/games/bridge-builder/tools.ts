@@ -5,7 +5,7 @@ export const UNITS = {
     plural: 'inches',
     symbol: 'in',
     centimeters: 2.54,
-    benchmark: 'An inch is about as wide as a quarter.',
+    benchmark: 'An inch is about as wide as a quarter coin.',
   },
   foot: {
     plural: 'feet',

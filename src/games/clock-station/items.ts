@@ -52,7 +52,7 @@ function getWordsHint(time: number): string {
       return "O'clock means a new hour is just starting. The short hand shows which hour.";
     case 15:
     case 45:
-      return 'Cut the clock into four quarters. Past means after the hour. To means before it.';
+      return 'Picture the clock cut into four quarters. Quarter past is after the hour. Quarter to is before it.';
     case 30:
       return 'Half past means the long hand has gone halfway around since the hour began.';
     default:
@@ -149,6 +149,10 @@ export function createWriteItem(times: ItemTimes): Content {
   const time = times.targetTime;
   const { hour, minute } = readTime(time);
   const content = createSharedContent('write', times);
+  const minuteText =
+    minute < 10
+      ? `The minutes always have two digits. Roll them to a 0 and a ${minute}.`
+      : `The minutes go after the two dots. Roll them to ${minute}.`;
   return {
     ...content,
     text: `Show ${describeTime(time)} on the board.`,
@@ -157,7 +161,7 @@ export function createWriteItem(times: ItemTimes): Content {
     steps: [
       createStep(explainWords(time), null),
       createStep(`The hour goes first. Roll it to ${hour}.`, createTime(hour, 0), 'hour'),
-      createStep(`The minutes go after the two dots. Roll them to ${minute}.`, time, 'minute'),
+      createStep(minuteText, time, 'minute'),
     ],
     data: { ...content.data, isInWords: true },
   };
@@ -168,9 +172,9 @@ export function addDailyEvent(item: Content, { id, period, situation, schedule }
   const { task, targetTime } = item.data;
   const answer = formatTime(targetTime, period);
   const context = task === 'read' ? situation : `${schedule} at ${describeTime(targetTime)}.`;
-  const span = period === 'a.m.' ? 'midnight to noon' : 'noon to midnight';
+  const span = period === 'a.m.' ? 'midnight and noon' : 'noon and midnight';
   const periodStep = {
-    text: `From ${span} we say ${period}, so this is ${answer}`,
+    text: `This happens between ${span}, so it is ${answer}`,
     focus: 'period',
     move: { time: targetTime, period },
   };

@@ -19,7 +19,7 @@ export const DAILY_EVENTS = [
   {
     id: 'school',
     period: 'a.m.',
-    hours: [8, 9],
+    hours: [7, 8],
     situation: 'School is starting.',
     schedule: 'School starts',
   },

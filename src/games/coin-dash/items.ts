@@ -70,7 +70,7 @@ function explainMissingAddend(
   if (given >= 10 || total <= 10) {
     const text = `Count on from ${given} to ${total}. It takes ${total - given} more.`;
     return {
-      hint: `Start at ${given} and count on to ${total}. How many counts does it take?`,
+      hint: `Start at ${given} and count on to ${total}. How many more is that?`,
       steps: [createStep(text, grabbedCoins, total <= 10 ? 'first-ten' : 'second-ten')],
     };
   }
@@ -122,16 +122,16 @@ export function createDoubleItem(addend: number, coins: number[]): Content {
 /** `given` has one digit, `missing` is at least 10, and their total is under 20. */
 export function createMissingTeenItem(given: number, missing: number, coins: number[]): Content {
   const total = given + missing;
-  const onesText =
+  const explanation =
     missing === 10
-      ? `The cart has the ${given} already.`
-      : `${formatSum([given, missing - 10])}, so we need ${missing - 10} more.`;
+      ? `The cart has the ${given} already. We still need the 10.`
+      : `${given} needs ${missing - 10} more to make ${total - 10}. We need the 10, too. ${formatSum([missing - 10, 10])}.`;
   return {
     ...createMissingAddendItem(given, missing, coins),
     hint: `Think of ${total} as a ten and some ones. What is left without the ${given}?`,
     steps: [
-      createStep(`${total} is 10 and ${total - 10}.`, NO_COINS, 'gate'),
-      createStep(`${onesText} We still need the 10, too.`, NO_COINS),
+      createStep(`${total} is 10 and ${total - 10} more.`, NO_COINS, 'gate'),
+      createStep(explanation, NO_COINS),
       createStep(`${formatSum([given, missing])}, so grab the ${missing}!`, [null, missing, null]),
     ],
   };
@@ -164,7 +164,7 @@ export function createTwoCoinItem(first: number, second: number, coins: number[]
   const total = first + second;
   return {
     text: `Grab two coins\nthat make ${total}.`,
-    hint: `Grab one coin that is less than ${total}. How many more does it need?`,
+    hint: `Pick one coin. How many more do you need to make ${total}? If no coin fits, start with another.`,
     steps: [
       createStep(`Start with one coin. Let's take the ${first}.`, [first, null, null]),
       ...explainMissingAddend(first, total, [first, null, null]).steps,

@@ -186,7 +186,7 @@ function createHiddenSeedItem(
       : 'We know the whole and one part. The mystery seed is the other part.';
   return {
     ...item,
-    spoken: `${question}. ${instruction}`,
+    spoken: `${question}? ${instruction}`,
     summary: question,
     steps: [
       { text: role, focus: 'parts', move: { leaves: item.data.leaves, digits: '' } },

@@ -100,7 +100,7 @@ export function createCountItem(savedCoins: Denomination[]): Content {
     summary: `How much is ${describePieces(savedCoins)}?`,
     hint: 'Find the coins that are worth the most and count them first. Count the pennies last.',
     steps: [
-      createStep('Line up the coins. The ones worth the most go first.'),
+      createStep('Line them up. The coins worth the most go first.'),
       ...listSavedCoinSteps(savedCoins),
       createStep(`The bank holds ${goalCents}¢.`, {
         digits: String(goalCents),

@@ -58,15 +58,15 @@ export function createToppingItem(
   const cuts = random.pickElement(listEqualPatterns(shape, denominator));
   const words = spellFraction(fraction);
   const formatQuestion = (amount: string): string =>
-    `Cut ${getPluralShareName(denominator)}. Put pepperoni on ${amount} of the pizza.`;
+    `Cut into ${getPluralShareName(denominator)}. Put pepperoni on ${amount} of the pizza.`;
   return {
     text: formatQuestion(notation === 'symbol' ? `${numerator}/${denominator} (${words})` : words),
     spoken: formatQuestion(words),
-    hint: 'First cut one equal piece for each guest. Then listen for how many pieces get pepperoni.',
+    hint: 'First cut one equal piece for each guest. How many of those pieces get pepperoni?',
     steps: [
       ...createCutSteps(denominator, cuts),
       {
-        text: `Top ${formatCount(numerator, 'piece')} out of ${denominator}. That is ${words} of the pizza.`,
+        text: `Put pepperoni on ${formatCount(numerator, 'piece')} out of ${denominator}. That is ${words} of the pizza.`,
         move: { ...EMPTY_MOVE, cuts, toppedIndices: createRange(numerator) },
       },
     ],
@@ -87,13 +87,16 @@ export function createRecutItem({ random, isEasy }: ItemRequest): FractionsConte
   );
   const shareName = getPluralShareName(denominator);
   return {
-    text: `The card shows ${shareName}. Cut ${shareName} with a new shape.`,
+    text: `The card shows ${shareName}. Cut ${shareName} that have a new shape.`,
     summary: `Shown a pizza cut into ${shareName}, cut ${shareName} of another shape.`,
-    hint: 'Look at the pizza on the card. Could you cut across, down, or corner to corner instead?',
+    hint:
+      denominator === 3
+        ? 'Look at the pizza on the card. Do its cuts go across or down? What else could you try?'
+        : 'Look at the pizza on the card. Could you cut across, down, or corner to corner instead?',
     steps: [
       ...createCutSteps(denominator, cuts),
       {
-        text: `Both pizzas show ${shareName}. The shapes are different, but each share is just as much.`,
+        text: `Both pizzas show ${shareName}. The shapes are different, but the shares are the same size.`,
         move: { ...EMPTY_MOVE, cuts },
       },
     ],

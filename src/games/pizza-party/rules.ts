@@ -70,7 +70,7 @@ export const rules: GameRules<FractionsData, FractionsMove> = {
       ],
     },
     {
-      objective: 'Match each order to its pizza.',
+      objective: 'Find a half, a third and a fourth by name.',
       kinds: [
         createKind('match-a-share', (request) => createMatchWordsItem(request, 'a-share')),
         createKind('match-counted-shares', (request) => createMatchWordsItem(request, 'counted'), FRACTIONS),

@@ -93,7 +93,7 @@ export function createFairSharesItem(random: Random, denominators: number[]): Fr
   const fractions = denominators.map((denominator) => ({ numerator: 0, denominator }));
   const shareNames = [...new Set(denominators)].map(getPluralShareName);
   return createServeItem(random, {
-    text: `Serve the pizzas that are cut into ${formatList(shareNames)}.`,
+    text: `Serve the pizzas that are cut into ${shareNames.join(' or ')}.`,
     hint: EQUAL_SHARES_HINT,
     introduction: 'Fair shares are all the same size. Skip any pizza with big and small pieces.',
     servings: fractions.map((fraction, index) =>
@@ -187,7 +187,7 @@ export function createCompareItem({ random, isEasy }: ItemRequest): FractionsCon
   const createServing = (type: 'biggest' | 'smallest', fraction: Fraction): Serving => ({
     order: { type, label: `${type} slice` },
     pizza: createEqualPizza(random, 'round', fraction),
-    explanation: `${fraction.denominator} pieces is the ${type === 'biggest' ? 'fewest' : 'most'} here. So ${spellFraction(fraction)} is the ${type} slice.`,
+    explanation: `This pizza was cut into the ${type === 'biggest' ? 'fewest' : 'most'} pieces: ${fraction.denominator}. So ${spellFraction(fraction)} is the ${type} slice.`,
   });
   const servings = random.shuffleElements([
     createServing('biggest', getElement(fractions, 0)),

@@ -32,7 +32,7 @@ export function createPourCupsItem(target: number): Content {
     steps: [
       { text: 'Pour 1 cup. The potion rises to the first mark.', move: createMove([1]) },
       {
-        text: `Count each cup as you pour: ${createRange(target - 1, 2).join(', ')}. Stop at ${target} cups.`,
+        text: `Count on as you pour: ${createRange(target - 1, 2).join(', ')}. Stop at ${target} cups.`,
         move: createMove([target]),
         focus: 'marks',
       },
@@ -92,7 +92,7 @@ export function createCompareJarsItem(sizes: JarSize[], comparison: 'most' | 'le
         move: { ...createMove(capacities), pickedIndex: capacities.indexOf(target) },
       },
     ],
-    answer: `the jar of ${target} cups`,
+    answer: `the jar that holds ${target} cups`,
     mathKey: `${comparison} of ${capacities.join()}`,
     data: createData({ task: 'choose', unit: 'cup', vessels, target, slipValues }),
   };

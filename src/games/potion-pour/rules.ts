@@ -61,7 +61,7 @@ export const rules: GameRules<CapacityData, CapacityMove> = {
         'Put 2 cups of water in a pot and say that the soup needs 5. Ask how many more, then pour and count on to check.',
     },
     'opposite-operation': {
-      hint: 'Listen again. Should we end up with more potion, or with less?',
+      hint: 'Think about the story. Should we end up with more potion, or with less?',
       description: 'Adding when the story takes away, or the reverse',
       activity:
         'Tell a short pouring story with a pitcher. Before working it out, have your child point up or down to show which way the water will go.',

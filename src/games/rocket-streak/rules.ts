@@ -100,7 +100,7 @@ export const rules: GameRules<TimesTablesData, TimesTablesMove> = {
         'Put 4 crackers on each of 3 plates. Beside them, lay out 3 crackers and 4 more. Ask which shows 3 × 4, which shows 3 + 4, and why one is bigger.',
     },
     'neighboring-fact': {
-      hint: 'So close! That is the fact next door. You have one group too many or one too few.',
+      hint: 'So close! That is the fact next door. You have one row too many or one too few.',
       description: 'Giving the answer to a neighboring fact, such as 6 × 6 for 6 × 7',
       activity:
         'Lay out 5 rows of 6 raisins and say the fact together. Add a row, or eat one, and ask for the new fact. How much did the total change?',

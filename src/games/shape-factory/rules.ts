@@ -36,7 +36,7 @@ export const rules: GameRules<ShapesData, ShapesMove> = {
       ],
     },
     {
-      objective: 'Spot turned shapes, odd shapes and quadrilaterals.',
+      objective: 'Spot turned shapes, tricky shapes and quadrilaterals.',
       kinds: [
         createKind('sort-irregular', (request) => createNameSortItem(request, 'irregular')),
         createKind('sort-turned', createTurnedSortItem),

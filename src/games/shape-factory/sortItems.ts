@@ -31,12 +31,12 @@ const UPRIGHT = [0];
 const TURNED = [20, 45, 70, 135, 160, 205, 315];
 const TILTED = [-20, 0, 0, 15, 90];
 
+/** Mentions square corners and equal sides only where `bins` depend on them. */
 function describeForBins(figure: Figure, bins: Category[]): string {
   const needsSquareCorners = bins.some(({ required }) => required === 'rectangle' || required === 'square');
-  const lacksSquareCorners = hasTrait(figure, '4-sides') && !hasTrait(figure, 'rectangle');
-  return needsSquareCorners && lacksSquareCorners
-    ? '4 sides, but not 4 square corners'
-    : describeFigure(figure);
+  if (!hasTrait(figure, '4-sides')) return describeFigure(figure);
+  if (!needsSquareCorners) return '4 sides and 4 angles';
+  return hasTrait(figure, 'rectangle') ? describeFigure(figure) : '4 sides, but not 4 square corners';
 }
 
 function createSortItem(
@@ -134,7 +134,7 @@ export function createTurnedSortItem({ random, isEasy }: ItemRequest): ShapesCon
   return createSortItem(random, {
     text: `Which are ${name}s?\nSort the shapes.`,
     hint: 'A shape can be turned, thin or dented. Only the number of sides matters.',
-    conclusion: `Every closed shape with ${sideCount} straight sides is a ${name}, however it is turned.`,
+    conclusion: `Every closed shape with ${sideCount} straight sides is a ${name}, even when it is turned.`,
     bins: createYesNoBins(`${name}s`, `${sideCount}-sides`),
     candidates: isEasy ? FAMILIAR_POLYGONS : ALL_POLYGONS,
     rotations: TURNED,
@@ -151,7 +151,7 @@ export function createQuadrilateralSortItem({ random }: ItemRequest): ShapesCont
         : 'Look at the corners. Is each one square, like the corner of a book?',
     conclusion:
       name === 'square'
-        ? 'A square has 4 equal sides and 4 square corners, however it is turned.'
+        ? 'A square has 4 equal sides and 4 square corners, even when it is turned.'
         : 'A rectangle has 4 sides and 4 square corners. So a square is a rectangle too!',
     bins: createYesNoBins(`${name}s`, name),
     candidates: ALL_POLYGONS.filter((figure) => hasTrait(figure, '4-sides')),

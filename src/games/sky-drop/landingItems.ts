@@ -130,7 +130,7 @@ export function createMoreOrLessItem({ random, isEasy }: ItemRequest): Content {
   const opening = `Find ${origin} first. ${isMore ? 'More is to the right' : 'Less is to the left'}.`;
   return {
     text: `Land on\n${step} ${isMore ? 'more' : 'less'} than ${origin}.`,
-    hint: `Think of the ${STEP_NAMES[step]} in ${origin}. ${isMore ? 'Add one' : 'Take one away'}, then find your new number on the line.`,
+    hint: `Look at the ${STEP_NAMES[step]} in ${origin}. ${isMore ? 'Add' : 'Take away'} 1 ${step === 10 ? 'ten' : 'hundred'}, then find your new number on the line.`,
     steps: listCountingSteps(data, opening, `${formatEquation(origin, target)}. Drop!`),
     answer: String(target),
     mathKey: formatEquation(origin, target),

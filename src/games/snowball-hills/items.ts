@@ -83,7 +83,7 @@ export function createRoundingItem(data: RoundingData): ItemContent<RoundingData
   return {
     text,
     spoken: `${text} Where will the snowball roll?`,
-    hint: `Which two ${unitName}s is ${value} between? The hilltop is halfway. Which side is ${value} on?`,
+    hint: `Which two ${unitName}s is ${value} between? The hilltop is halfway. Where on the hill is ${value}?`,
     steps: listSteps(value, range.unit),
     answer: String(roundToUnit(value, range.unit)),
     choices: distractorRange ? undefined : listValleys(range).map((valley) => String(valley.value)),

@@ -97,7 +97,7 @@ export const rules: GameRules<RoundingData, RoundingMove> = {
         'Put 15 beans between a pile of 10 and a pile of 20. It is a tie, so everyone agrees on a rule: ties go up. Try 25 and 35.',
     },
     'wrong-place': {
-      hint: 'Tens or hundreds? Listen to the question again, then look at what each row of hills counts by.',
+      hint: 'Tens or hundreds? Check the question again, then look at what each row of hills counts by.',
       description: 'Rounding to the wrong place',
       activity:
         'Find a three-digit number on a food label. Have your child name the two tens around it, then the two hundreds, and round it both ways.',

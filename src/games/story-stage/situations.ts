@@ -141,8 +141,8 @@ function defineCompareStory(
         }
       : {
           sentences: [wording.describeDifference(subject, direction, difference), wording.askAmount(friend)],
-          hint: `Who has more, ${hero.name} or ${friend.name}? So will your answer be bigger or smaller than ${hero.name}'s number?`,
-          analysis: `Who has more? ${biggerOwner.name} does, by ${difference}. So ${biggerOwner.name} gets the longer bar.`,
+          hint: `${wording.askBiggerOwner()} Will your answer be bigger or smaller than ${hero.name}'s number?`,
+          analysis: `${wording.describeBiggerOwner(biggerOwner, difference)} So ${biggerOwner.name} gets the longer bar.`,
           hasMisleadingKeyword: subject === hero,
         };
     return {
@@ -193,7 +193,7 @@ export function createTwoStepStory(
     sentences: [
       wording.describeAmount(wording.hero, start),
       wording.describeChange(first.operator, first.amount),
-      `then ${wording.describeChange(second.operator, second.amount)}`,
+      `then ${wording.describeSecondChange(second.operator, second.amount)}`,
       wording.askResult(),
     ],
     quantities: [

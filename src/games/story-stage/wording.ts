@@ -15,7 +15,9 @@ export interface Wording extends Cast {
   formatAmount(amount: number): string;
   /** A null `amount` is the unknown. */
   describeStart(amount: number | null): string;
+  /** Follows a sentence about the hero, and so may refer to the hero by pronoun. */
   describeChange(operator: Operator, amount: number | null): string;
+  describeSecondChange(operator: Operator, amount: number): string;
   describeResult(amount: number): string;
   describeAmount(owner: Character, amount: number): string;
   describeTotal(amount: number): string;
@@ -27,6 +29,8 @@ export interface Wording extends Cast {
   askAmount(owner: Character): string;
   askTotal(): string;
   askDifference(subject: Character, direction: Direction): string;
+  askBiggerOwner(): string;
+  describeBiggerOwner(owner: Character, difference: number): string;
 }
 
 function getOtherName({ hero, friend }: Cast, character: Character): string {
@@ -42,6 +46,17 @@ export function createCountWording(cast: Cast, prop: Prop, random: Random): Word
   const hasSettingSentence = random.pickBoolean();
   const formatAmount = (amount: number | null): string =>
     amount === null ? `some ${plural}` : formatCount(amount, prop.id, plural);
+  const describeExchange = (subject: string, operator: Operator, amount: number | null): string =>
+    operator === '+'
+      ? `${friend.name} gives ${hero.name} ${amount ?? 'some'} more.`
+      : `${subject} gives ${amount ?? 'some'} to ${friend.name}.`;
+  const describeAction = (subject: string, operator: Operator, amount: number | null): string =>
+    operator === '+'
+      ? `${subject} ${gainVerb}s ${amount ?? 'some'} more.`
+      : `${subject} ${lossVerb}s ${formatAmount(amount)}.`;
+  const [describeFirstEvent, describeSecondEvent] = isExchange
+    ? [describeExchange, describeAction]
+    : [describeAction, describeExchange];
   return {
     ...cast,
     formatAmount,
@@ -49,16 +64,10 @@ export function createCountWording(cast: Cast, prop: Prop, random: Random): Word
       hasSettingSentence
         ? `${hero.name} is at the ${settingId}. ${pronoun} has ${formatAmount(amount)}.`
         : `at the ${settingId}, ${hero.name} has ${formatAmount(amount)}.`,
-    describeChange: (operator, amount) => {
-      const count = amount ?? 'some';
-      if (operator === '+')
-        return isExchange
-          ? `${friend.name} gives ${hero.name} ${count} more.`
-          : `${pronoun} ${gainVerb}s ${count} more.`;
-      return isExchange
-        ? `${hero.name} gives ${count} to ${friend.name}.`
-        : `${pronoun} ${lossVerb}s ${formatAmount(amount)}.`;
-    },
+    describeChange: (operator, amount) => describeFirstEvent(pronoun, operator, amount),
+    // After an exchange, a pronoun could refer to the friend.
+    describeSecondChange: (operator, amount) =>
+      describeSecondEvent(isExchange ? hero.name : pronoun, operator, amount),
     describeResult: (amount) => `now ${hero.name} has ${amount}.`,
     describeAmount: (owner, amount) => `${owner.name} has ${formatAmount(amount)}.`,
     describeTotal: (amount) => `${hero.name} and ${friend.name} have ${formatAmount(amount)} in all.`,
@@ -76,6 +85,8 @@ export function createCountWording(cast: Cast, prop: Prop, random: Random): Word
     askTotal: () => `how many ${plural} do they have in all?`,
     askDifference: (subject, direction) =>
       `how many ${direction} ${plural} does ${subject.name} have than ${getOtherName(cast, subject)}?`,
+    askBiggerOwner: () => `Who has more, ${hero.name} or ${friend.name}?`,
+    describeBiggerOwner: (owner, difference) => `Who has more? ${owner.name} has ${difference} more.`,
   };
 }
 
@@ -88,16 +99,20 @@ export function createLengthWording(cast: Cast, { noun, unit, unitPlural }: Mate
     amount === null ? 'some' : formatCount(amount, unit, unitPlural);
   const describeAmount = (owner: Character, amount: number): string =>
     `${owner.name}'s ${noun} is ${formatAmount(amount)} long.`;
+  const formatExtra = (amount: number | null): string =>
+    amount === null ? 'some more' : formatCount(amount, `more ${unit}`, `more ${unitPlural}`);
+  const describeChange = (operator: Operator, amount: number | null): string =>
+    operator === '+'
+      ? `${pronoun} adds ${formatExtra(amount)}.`
+      : `${pronoun} cuts ${formatAmount(amount)} off.`;
   return {
     ...cast,
     formatAmount,
     describeAmount,
     describeStart: (amount) =>
       amount === null ? `${hero.name} has a piece of ${noun}.` : describeAmount(hero, amount),
-    describeChange: (operator, amount) =>
-      operator === '+'
-        ? `${pronoun} adds ${formatAmount(amount)} more.`
-        : `${pronoun} cuts ${formatAmount(amount)} off.`,
+    describeChange,
+    describeSecondChange: describeChange,
     describeResult: (amount) => `now it is ${formatAmount(amount)} long.`,
     describeTotal: (amount) =>
       `${hero.name} and ${friend.name} have ${formatAmount(amount)} of ${noun} in all.`,
@@ -110,6 +125,9 @@ export function createLengthWording(cast: Cast, { noun, unit, unitPlural }: Mate
     askTotal: () => `how many ${unitPlural} do they have in all?`,
     askDifference: (subject, direction) =>
       `how much ${LENGTH_COMPARATIVES[direction]} is ${subject.name}'s ${noun}?`,
+    askBiggerOwner: () => `Whose ${noun} is longer?`,
+    describeBiggerOwner: (owner, difference) =>
+      `${owner.name}'s ${noun} is ${formatAmount(difference)} longer.`,
   };
 }
 

@@ -87,6 +87,6 @@ describe('fractions judge', () => {
 test('fractions speech says "one fourth" for 1/4', () => {
   expect(createToppingItem(createRandom(1), { numerator: 1, denominator: 4 }, 'symbol')).toMatchObject({
     text: expect.stringContaining('1/4'),
-    spoken: 'Cut fourths. Put pepperoni on one fourth of the pizza.',
+    spoken: 'Cut into fourths. Put pepperoni on one fourth of the pizza.',
   });
 });

@@ -58,6 +58,15 @@ test('nouns agree with their numbers', () => {
   expect(lines.filter((line) => mismatch.test(line))).toEqual([]);
 });
 
+test('a two-step story has exactly one exchange', () => {
+  const twoStepTexts = items.filter(({ kind }) => kind === 'two-step').map(({ text }) => text);
+  expect(new Set(twoStepTexts.map((text) => text.match(/gives/g)?.length))).toEqual(new Set([1]));
+});
+
+test('the hint of a length story never asks who has more', () => {
+  expect(items.filter(({ data, hint }) => data.propId === null && hint.includes('Who has more'))).toEqual([]);
+});
+
 test('the two characters of a story have different puppets', () => {
   expect(items.filter(({ data }) => data.hero.puppetId === data.friend.puppetId)).toEqual([]);
 });

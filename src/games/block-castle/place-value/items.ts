@@ -125,7 +125,14 @@ export function createHundredsShortItem(target: number): Content {
     available === 0
       ? 'There are no hundreds left!'
       : `You have only ${formatBlockCount(available, 'hundreds')}!`;
-  const opening = `${target} needs ${formatBlockCount(blocks.hundreds, 'hundreds')}. We are 1 hundred short, so let's make it.`;
+  const opening = `${target} needs ${formatBlockCount(blocks.hundreds, 'hundreds')}. ${available === 0 ? 'We have none' : `We have only ${available}`}, so let's make one from tens.`;
+  const remainingParts = PLACES.slice(1)
+    .filter((place) => blocks[place] > 0)
+    .map((place) => formatBlockCount(blocks[place], place));
+  const conclusion =
+    remainingParts.length === 0
+      ? `We need no more tens or ones. That makes ${target}.`
+      : `Now put in ${formatList(remainingParts)}. That makes ${target}.`;
   return {
     ...createNumeralItem(target),
     text: `${shortage}\nBuild ${target}.`,
@@ -144,12 +151,7 @@ export function createHundredsShortItem(target: number): Content {
         'hundreds',
         supply,
       ),
-      createStep(
-        `With ${formatBlockCount(blocks.tens, 'tens')} and ${formatBlockCount(blocks.ones, 'ones')}, that makes ${target}.`,
-        blocks,
-        undefined,
-        supply,
-      ),
+      createStep(conclusion, blocks, undefined, supply),
     ],
     data: createData(target, { supplyLimits: { hundreds: available } }),
   };

@@ -53,7 +53,8 @@ function listSubtractionSteps(problem: Problem, initialMove: RegroupingMove, pla
   const steps: RegroupingStep[] = [];
   if (move.blocks[place] < neededCount) {
     const largerPlace = getLargerPlace(place);
-    const shortage = `We must take away ${formatBlockCount(neededCount, place)}, but we have ${move.blocks[place]}. Time to trade!`;
+    const available = move.blocks[place] === 0 ? 'none' : `only ${move.blocks[place]}`;
+    const shortage = `We must take away ${formatBlockCount(neededCount, place)}, but we have ${available}. Time to trade!`;
     steps.push({ text: shortage, move, focus: place });
     if (findSmashSource(move.blocks, place) !== largerPlace) {
       move = applyTrade(move, smashBlock(move.blocks, 'hundreds'));
@@ -93,10 +94,13 @@ function listSteps(data: RegroupingData, expression: string): RegroupingStep[] {
 }
 
 function getHint({ operator, operands }: Problem): string {
-  if (operator === '−') return 'Take ones from ones, and tens from tens. Are there enough in each place?';
+  const places = PLACES.slice(Math.max(...operands) < 100 ? 1 : 0).reverse();
+  const formatPairs = (preposition: string): string =>
+    formatList(places.map((place) => `${place} ${preposition} ${place}`));
+  if (operator === '−') return `Take ${formatPairs('from')}. Are there enough in each place?`;
   return operands.length > 2
     ? 'Add all the ones first, and look for pairs that make ten. Then add all the tens.'
-    : 'Put ones with ones, and tens with tens. Check if any place has ten or more.';
+    : `Put ${formatPairs('with')}. Does any place have ten or more?`;
 }
 
 export function createItem(problem: Problem): ItemContent<RegroupingData, RegroupingMove> {

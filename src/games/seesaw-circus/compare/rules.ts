@@ -86,7 +86,7 @@ export const rules: GameRules<CompareData, CompareMove> = {
       ],
     },
     {
-      objective: 'Compare close numbers, and spot equal ones in disguise.',
+      objective: 'Compare close numbers, and numbers in disguise.',
       kinds: [
         defineSignKind('sign', pickSameHundreds),
         defineSignKind('expanded-form', pickSameHundreds, { form: 'expanded' }),

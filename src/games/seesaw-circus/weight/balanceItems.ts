@@ -206,7 +206,7 @@ export function createEstimateItem({ random }: ItemRequest): Content {
       createStep(BENCHMARKS, []),
       createStep(`The ${name} ${comparison}.`, []),
       createStep(
-        `So it weighs about ${formatWeight(prop)}.`,
+        `So the best weight to pick is ${formatWeight(prop)}.`,
         [{ amount: prop.amount, unit: prop.unit }],
         'pin',
       ),

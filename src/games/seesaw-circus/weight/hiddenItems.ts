@@ -111,7 +111,7 @@ export function createEqualGiftsItem(request: ItemRequest): Content {
     {
       summary: `${count} equal gifts balance ${total} kilograms. How heavy is each?`,
       hint: `The gifts all weigh the same. Share ${total} kilograms fairly among them.`,
-      observation: `Share ${total} into ${count} equal parts.`,
+      observation: `Split ${total} into ${count} equal parts.`,
       expression: `${total} ÷ ${count}`,
       amount: part,
     },
