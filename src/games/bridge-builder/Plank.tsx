@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import Svg, { Path, Rect } from 'react-native-svg';
+import { Path, Rect } from 'react-native-svg';
+import { SceneSvg } from '../kit/SceneSvg';
 import { PLANK_HEIGHT } from './layout';
 
 const COLORS = {
@@ -18,7 +19,7 @@ interface PlankProps {
 export function Plank({ width, spacing, variant }: PlankProps): ReactNode {
   const { fill, stripe, edge } = COLORS[variant];
   return (
-    <Svg width={width} height={PLANK_HEIGHT}>
+    <SceneSvg width={width} height={PLANK_HEIGHT}>
       <Rect width={width} height={PLANK_HEIGHT} fill={fill} />
       <Path
         d={`M0 ${PLANK_HEIGHT / 2}H${width}`}
@@ -27,6 +28,6 @@ export function Plank({ width, spacing, variant }: PlankProps): ReactNode {
         strokeDasharray={[spacing, spacing]}
       />
       <Rect width={width} height={PLANK_HEIGHT} fill="none" stroke={edge} strokeWidth={4} />
-    </Svg>
+    </SceneSvg>
   );
 }

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 import { goldCoin, silverCoin } from '../../assets/art/coin-dash';
 import { Picture } from '../../components/Picture';
 import { createRange } from '../../engine/arrays';
 import { palette } from '../../styles/theme';
+import { SceneSvg } from '../kit/SceneSvg';
 import { SceneText } from '../kit/SceneText';
 import { createDotPath } from './tenFrames';
 
@@ -17,19 +18,19 @@ interface NumberCoinProps {
 
 /** Fills a parent of `size` that centres its children. Dots are drawn for values up to 10. */
 export function NumberCoin({ value, size, hasDots, isGiven }: NumberCoinProps): ReactNode {
-  const showsDots = hasDots && value <= 10;
+  const areDotsShown = hasDots && value <= 10;
   const cellSize = size * 0.115;
-  const fontSize = size * (showsDots ? 0.42 : 0.5);
+  const fontSize = size * (areDotsShown ? 0.42 : 0.5);
   return (
     <>
       <Picture source={isGiven ? silverCoin : goldCoin} style={StyleSheet.absoluteFill} />
-      <SceneText size={fontSize} style={showsDots ? styles.numeralAboveDots : styles.numeral}>
+      <SceneText size={fontSize} style={areDotsShown ? styles.numeralAboveDots : styles.numeral}>
         {value}
       </SceneText>
-      {showsDots && (
-        <Svg width={Math.min(5, value) * cellSize} height={2 * cellSize} style={styles.dots}>
+      {areDotsShown && (
+        <SceneSvg width={Math.min(5, value) * cellSize} height={2 * cellSize} style={styles.dots}>
           <Path d={createDotPath(createRange(value), cellSize, cellSize * 0.4)} fill={palette.ink} />
-        </Svg>
+        </SceneSvg>
       )}
     </>
   );

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import Svg, { Path, Rect } from 'react-native-svg';
+import { Path, Rect } from 'react-native-svg';
 import { createRange } from '../../engine/arrays';
 import type { Place } from './baseTen';
+import { SceneSvg } from './SceneSvg';
 
 export const BLOCK_COLORS: Record<Place, { fill: string; edge: string; tint: string }> = {
   hundreds: { fill: '#62B8FF', edge: '#1565B8', tint: '#E3F2FF' },
@@ -29,7 +30,7 @@ export function BaseTenBlock({ place, unitSize }: { place: Place; unitSize: numb
     ...createRange(rowCount - 1, 1).map((row) => `M0 ${row * unitSize}H${width}`),
   ];
   return (
-    <Svg width={width} height={height}>
+    <SceneSvg width={width} height={height}>
       <Rect
         x={0.6}
         y={0.6}
@@ -41,6 +42,6 @@ export function BaseTenBlock({ place, unitSize }: { place: Place; unitSize: numb
         strokeWidth={1.2}
       />
       {gridLines.length > 0 && <Path d={gridLines.join('')} stroke={edge} strokeWidth={0.6} opacity={0.6} />}
-    </Svg>
+    </SceneSvg>
   );
 }

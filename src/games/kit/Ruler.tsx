@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 import { palette } from '../../styles/theme';
 import { getDrawnLength, listRulerMarks, type RulerScale } from './rulerScale';
+import { SceneSvg } from './SceneSvg';
 import { SceneText } from './SceneText';
 
 export const RULER_HEIGHT = 50;
@@ -27,7 +28,7 @@ export function Ruler({ unitName, color, ...scale }: RulerProps): ReactNode {
   const ticks = marks.map(({ x }) => `M${padding + x} 1v${hasLabels ? 13 : 5}`).join('');
   return (
     <View style={[styles.ruler, { left: -padding, width }]}>
-      <Svg width={width} height={RULER_HEIGHT}>
+      <SceneSvg width={width} height={RULER_HEIGHT}>
         <Path
           d={`M${width - 1} 1V${bottom}${leftEdge}z`}
           fill={color}
@@ -36,7 +37,7 @@ export function Ruler({ unitName, color, ...scale }: RulerProps): ReactNode {
           strokeLinejoin="round"
         />
         <Path d={ticks} stroke={palette.ink} strokeWidth={hasLabels ? 2 : 0.5} />
-      </Svg>
+      </SceneSvg>
       {hasLabels &&
         marks.map(({ x, value }) => (
           <SceneText

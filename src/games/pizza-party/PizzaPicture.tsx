@@ -77,15 +77,18 @@ export function PizzaPicture({ shape, slices, toppedSlices, radius }: PizzaPictu
   const id = useId();
   const paths = LAYER_PATHS[shape];
   const slicesPath = formatSlicesPath(slices);
+  const toppedPath = formatSlicesPath(toppedSlices);
+  // Android caches a ClipPath's outline after the first draw, so a changed outline needs a remount.
+  const clipKey = `${slicesPath}/${toppedPath}`;
   const size = radius * PICTURE_SIZE_RATIO;
   return (
-    <Svg width={size} height={size} viewBox="-104 -104 208 208">
+    <Svg key={clipKey} width={size} height={size} viewBox="-104 -104 208 208">
       <Defs>
         <ClipPath id={`${id}slices`}>
           <Path d={slicesPath} />
         </ClipPath>
         <ClipPath id={`${id}topped`}>
-          <Path d={formatSlicesPath(toppedSlices)} />
+          <Path d={toppedPath} />
         </ClipPath>
       </Defs>
       <G clipPath={`url(#${id}slices)`}>

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 import { AnimatedView } from '../../components/AnimatedView';
 import { palette, radii } from '../../styles/theme';
 import { Box } from '../kit/Box';
 import { createCenteredFrame, getCenter, getFrameStyle, type Point } from '../kit/geometry';
 import { formatPolygonPath, scalePoints } from '../kit/polygon';
+import { SceneSvg } from '../kit/SceneSvg';
 import { SceneText } from '../kit/SceneText';
 import type { SceneProps } from '../types';
 import {
@@ -42,9 +43,9 @@ function FloorLayer({ layout, children }: { layout: FloorLayout; children: React
   const { width, height } = frame;
   return (
     <Box frame={frame}>
-      <Svg width={width} height={height} viewBox={`${-RIM_WIDTH} ${-RIM_WIDTH} ${width} ${height}`}>
+      <SceneSvg width={width} height={height} viewBox={`${-RIM_WIDTH} ${-RIM_WIDTH} ${width} ${height}`}>
         {children}
-      </Svg>
+      </SceneSvg>
     </Box>
   );
 }
@@ -97,7 +98,7 @@ function TileRow({
   const { width, tileSize } = layout;
   const cells = tiles.map(({ x }) => ({ x, y: 0 }));
   return (
-    <Svg width={width} height={tileSize}>
+    <SceneSvg width={width} height={tileSize}>
       <Path
         d={formatSquaresPath(cells, tileSize, 0.01)}
         strokeWidth={1.5}
@@ -111,7 +112,7 @@ function TileRow({
         strokeWidth={3}
         strokeLinecap="round"
       />
-    </Svg>
+    </SceneSvg>
   );
 }
 
@@ -169,7 +170,7 @@ export function Floor({ item: { data, hasSupport }, move, phase, focus, layout }
       {focus === 'row-totals' && <RowTotals tiles={move.tiles} layout={layout} />}
       {phase === 'right' && (
         <AnimatedView animation="fadeIn" delayMs={WATER_DELAY_MS} style={getFrameStyle(layout)}>
-          <Svg width={width} height={height}>
+          <SceneSvg width={width} height={height}>
             <Path d={formatSquaresPath(tiles, tileSize, 0)} fill={COLORS.water} opacity={0.68} />
             <Path
               d={formatWavesPath(tiles, tileSize)}
@@ -178,7 +179,7 @@ export function Floor({ item: { data, hasSupport }, move, phase, focus, layout }
               strokeWidth={3}
               strokeLinecap="round"
             />
-          </Svg>
+          </SceneSvg>
         </AnimatedView>
       )}
     </>
