@@ -56,7 +56,7 @@ export function SlidingTool({
   const { oldPlank } = data;
   const { plural } = UNITS[tool.unit];
 
-  const slideTo = (position: number): void => {
+  const setRulerOffset = (position: number): void => {
     const snappedOffset = snapRulerOffset(position, scale.spacing, gap);
     if (snappedOffset === offset) return;
     playEffect(snappedOffset === 0 ? 'clink' : 'tap');
@@ -67,10 +67,10 @@ export function SlidingTool({
   };
   const handleMove = (point: Point, start: Point): void => {
     if (Math.abs(point.x - start.x) > TAP_DISTANCE) dragRef.current.hasMoved = true;
-    slideTo(dragRef.current.startOffset + (point.x - start.x) / scale.spacing);
+    setRulerOffset(dragRef.current.startOffset + (point.x - start.x) / scale.spacing);
   };
   const handleRelease = (): void => {
-    if (!dragRef.current.hasMoved) slideTo(oldPlank && offset === 0 ? oldPlank.offset : 0);
+    if (!dragRef.current.hasMoved) setRulerOffset(oldPlank && offset === 0 ? oldPlank.offset : 0);
   };
 
   const descriptions = [
@@ -99,7 +99,7 @@ export function SlidingTool({
         onPress={handlePress}
         onMove={handleMove}
         onRelease={handleRelease}
-        onAdjust={(direction) => slideTo(offset + direction)}
+        onAdjust={(direction) => setRulerOffset(offset + direction)}
       />
       {data.initialRulerOffset !== 0 && (
         <GuideHand

@@ -33,7 +33,7 @@ function Wheel({ hand, frame, time, isFocused, onChange }: WheelProps): ReactNod
   const swipeRef = useRef({ startTime: time, stepCount: 0, hasRolled: false });
   const { hour, minute } = readTime(time);
   const digits = hand === 'hour' ? String(hour) : formatMinute(minute);
-  const rollFrom = (startTime: number, stepCount: number): void =>
+  const stepTime = (startTime: number, stepCount: number): void =>
     onChange(
       hand === 'hour' ? startTime + stepCount * MINUTES_PER_HOUR : stepMinuteWithinHour(startTime, stepCount),
     );
@@ -44,10 +44,10 @@ function Wheel({ hand, frame, time, isFocused, onChange }: WheelProps): ReactNod
     const stepCount = Math.round((start.y - point.y) / STEP_DISTANCE);
     if (stepCount === swipeRef.current.stepCount) return;
     swipeRef.current = { ...swipeRef.current, stepCount, hasRolled: true };
-    rollFrom(swipeRef.current.startTime, stepCount);
+    stepTime(swipeRef.current.startTime, stepCount);
   };
   const handleRelease = (point: Point): void => {
-    if (!swipeRef.current.hasRolled) rollFrom(time, point.y < getCenter(frame).y ? 1 : -1);
+    if (!swipeRef.current.hasRolled) stepTime(time, point.y < getCenter(frame).y ? 1 : -1);
   };
   return (
     <DragArea
@@ -56,7 +56,7 @@ function Wheel({ hand, frame, time, isFocused, onChange }: WheelProps): ReactNod
       onPress={handlePress}
       onMove={handleMove}
       onRelease={handleRelease}
-      onAdjust={(direction) => rollFrom(time, direction)}
+      onAdjust={(direction) => stepTime(time, direction)}
     >
       <View style={[styles.wheel, isFocused && styles.focused]}>
         <Picture source={drum} contentFit="fill" style={StyleSheet.absoluteFill} />

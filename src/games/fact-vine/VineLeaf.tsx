@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { blossom, grownLeaf, wiltedLeaf, youngLeaf } from '../../assets/art/fact-vine';
 import { AnimatedView } from '../../components/AnimatedView';
-import { Icon } from '../../components/Icon';
 import { Picture } from '../../components/Picture';
 import { palette, radii } from '../../styles/theme';
 import { Box } from '../kit/Box';
-import { getFrameStyle, type Frame } from '../kit/geometry';
+import { getCenter, getFrameStyle, type Frame } from '../kit/geometry';
 import { SceneText } from '../kit/SceneText';
 import { Tween } from '../kit/Tween';
+import { VerdictBadge } from '../kit/VerdictBadge';
 import { LEAF_SIZE } from './layout';
 
 export type LeafGrowth = 'young' | 'grown' | 'wilted';
@@ -46,9 +46,7 @@ export function VineLeaf({ frame, growth, bloomDelayMs, isFocused, children }: V
         </AnimatedView>
       )}
       {growth === 'wilted' && (
-        <Box frame={BADGE_FRAME} label="This leaf wilted" style={styles.cross}>
-          <Icon name="close-circle" color={palette.wrong} size={30} />
-        </Box>
+        <VerdictBadge center={getCenter(BADGE_FRAME)} isRight={false} label="This leaf wilted" />
       )}
     </Tween>
   );
@@ -62,5 +60,4 @@ const styles = StyleSheet.create({
     borderColor: palette.accent,
     backgroundColor: palette.cream,
   },
-  cross: { borderRadius: radii.pill, backgroundColor: palette.white },
 });

@@ -1,6 +1,5 @@
-import { useState } from 'react';
 import { useSceneState } from './SceneContext';
-import { usePausableTimeout } from './usePausableTimeout';
+import { useDelayedFlag } from './useDelayedFlag';
 
 const KEYPAD_DELAY_MS = 400;
 
@@ -9,13 +8,7 @@ const KEYPAD_DELAY_MS = 400;
  * so that a repeated tap on the last of those controls does not key in a digit.
  */
 export function useKeypadDelay(isKeypadDue: boolean): boolean {
-  const { phase, isPaused } = useSceneState();
-  const [hasElapsed, setHasElapsed] = useState(false);
-  if (hasElapsed && !isKeypadDue) setHasElapsed(false);
-  usePausableTimeout(() => setHasElapsed(true), {
-    delayMs: isKeypadDue ? KEYPAD_DELAY_MS : null,
-    isPaused,
-    resetKey: isKeypadDue,
-  });
-  return isKeypadDue && (hasElapsed || phase !== 'asking');
+  const { phase } = useSceneState();
+  const hasDelayElapsed = useDelayedFlag(isKeypadDue, KEYPAD_DELAY_MS);
+  return phase === 'asking' ? hasDelayElapsed : isKeypadDue;
 }

@@ -32,7 +32,7 @@ function PourArea({
   pouring: { startPour, stopPour },
   ...props
 }: PourAreaProps): ReactNode {
-  const pourOnce = (adjustment: 1 | -1): void => {
+  const pourSingleStep = (adjustment: 1 | -1): void => {
     startPour({ vesselIndex, direction: adjustment });
     stopPour();
   };
@@ -41,7 +41,7 @@ function PourArea({
       onPress={() => startPour({ vesselIndex, direction })}
       onRelease={stopPour}
       onCancel={stopPour}
-      onAdjust={pourOnce}
+      onAdjust={pourSingleStep}
       {...props}
     />
   );

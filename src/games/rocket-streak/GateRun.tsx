@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { gate, gateHalo } from '../../assets/art/rocket-streak';
 import { AnimatedView } from '../../components/AnimatedView';
-import { Icon } from '../../components/Icon';
 import { Picture } from '../../components/Picture';
 import { getElement } from '../../engine/arrays';
 import { palette, radii } from '../../styles/theme';
@@ -18,6 +17,7 @@ import { useSceneLayout } from '../kit/Stage';
 import { TapTarget } from '../kit/TapTarget';
 import { Tween } from '../kit/Tween';
 import { useSoundEffect } from '../kit/useSoundEffect';
+import { VerdictBadge } from '../kit/VerdictBadge';
 import { GATE_COUNT, type RunProps } from './model';
 import { Rocket, ROCKET_HEIGHT } from './Rocket';
 import { StarChart } from './StarChart';
@@ -101,15 +101,7 @@ export function GateRun({
               </SceneText>
             </AnimatedView>
           ))}
-          {isJudged && (
-            <Box frame={{ x: noseX + 12, y: -4, width: 32, height: 32 }} style={styles.verdict}>
-              <Icon
-                name={phase === 'right' ? 'checkmark-circle' : 'close-circle'}
-                color={phase === 'right' ? palette.rightEdge : palette.wrong}
-                size={30}
-              />
-            </Box>
-          )}
+          {isJudged && <VerdictBadge center={{ x: noseX + 28, y: 12 }} isRight={phase === 'right'} />}
         </Animated.View>
       </Tween>
       <Rocket
@@ -142,5 +134,4 @@ const styles = StyleSheet.create({
   inert: { pointerEvents: 'none' },
   hidden: { opacity: 0 },
   gate: { alignItems: 'center', justifyContent: 'center' },
-  verdict: { borderRadius: radii.pill, backgroundColor: palette.white },
 });

@@ -5,15 +5,15 @@ import { Touchable } from '../../components/Touchable';
 import { getShopItem } from '../../data/shop';
 import { touchSizes } from '../../styles/theme';
 import { FURNITURE_PICTURES } from './pictures';
-import { getFrameStyle, type FurnitureSpot } from './roomLayout';
+import { getFrameStyle, type FurniturePlacement } from './roomLayout';
 
-export function Furniture({ spot, scale }: { spot: FurnitureSpot; scale: number }): ReactNode {
+export function Furniture({ placement, scale }: { placement: FurniturePlacement; scale: number }): ReactNode {
   const [tapCount, setTapCount] = useState(0);
-  const frameStyle = getFrameStyle(spot.frame, scale);
+  const frameStyle = getFrameStyle(placement.frame, scale);
   const { left, top, width, height } = frameStyle;
-  const picture = <Picture source={FURNITURE_PICTURES[spot.itemId]} style={{ width, height }} />;
+  const picture = <Picture source={FURNITURE_PICTURES[placement.itemId]} style={{ width, height }} />;
 
-  if (!spot.soundEffect) {
+  if (!placement.soundEffect) {
     return (
       <AnimatedView animation="popIn" style={frameStyle}>
         {picture}
@@ -24,8 +24,8 @@ export function Furniture({ spot, scale }: { spot: FurnitureSpot; scale: number 
   const padding = Math.max(0, Math.ceil((touchSizes.minimum - Math.min(width, height)) / 2));
   return (
     <Touchable
-      label={`Play with the ${getShopItem(spot.itemId).name}`}
-      soundEffect={spot.soundEffect}
+      label={`Play with the ${getShopItem(placement.itemId).name}`}
+      soundEffect={placement.soundEffect}
       style={{ position: 'absolute', left: left - padding, top: top - padding, padding }}
       onPress={() => setTapCount(tapCount + 1)}
     >

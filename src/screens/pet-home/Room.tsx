@@ -13,7 +13,7 @@ import { getRoomPicture } from './pictures';
 import {
   BACKDROP_FRAME,
   FIXTURES_FRAME,
-  FURNITURE_SPOTS,
+  FURNITURE_PLACEMENTS,
   getFrameStyle,
   ROOM_HEIGHT,
   ROOM_WIDTH,
@@ -46,8 +46,8 @@ export function Room({ explorer, reaction, isNapping, onPetPress }: RoomProps): 
       <View style={{ width: ROOM_WIDTH * scale, height: ROOM_HEIGHT * scale }}>
         <Picture source={getRoomPicture(ownership)} contentFit="fill" style={backdropStyle} />
         <Picture source={fixtures} style={getFrameStyle(FIXTURES_FRAME, scale)} />
-        {FURNITURE_SPOTS.filter(({ itemId }) => ownership[itemId]?.equipped).map((spot) => (
-          <Furniture key={spot.itemId} spot={spot} scale={scale} />
+        {FURNITURE_PLACEMENTS.filter(({ itemId }) => ownership[itemId]?.equipped).map((placement) => (
+          <Furniture key={placement.itemId} placement={placement} scale={scale} />
         ))}
         {isNapping && <AnimatedView animation="fadeIn" style={[backdropStyle, styles.napOverlay]} />}
         <RoomPet

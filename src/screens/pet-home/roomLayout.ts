@@ -11,7 +11,7 @@ export type Frame = readonly [left: number, top: number, width: number, height: 
 export const BACKDROP_FRAME: Frame = [-90, -150, 540, 420];
 export const FIXTURES_FRAME: Frame = [0, 58, 360, 80];
 
-export interface FurnitureSpot {
+export interface FurniturePlacement {
   itemId: ShopItemId<'furniture'>;
   frame: Frame;
   /** Makes the item a toy that plays this sound when tapped. */
@@ -19,7 +19,7 @@ export interface FurnitureSpot {
 }
 
 /** In drawing order, back to front. */
-export const FURNITURE_SPOTS: readonly FurnitureSpot[] = [
+export const FURNITURE_PLACEMENTS: readonly FurniturePlacement[] = [
   { itemId: 'bunting', frame: [-120, 42, 600, 28] },
   { itemId: 'discoBall', frame: [116, 46, 42, 42] },
   { itemId: 'painting', frame: [209, 68, 38, 38] },

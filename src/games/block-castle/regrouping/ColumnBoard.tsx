@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../../components/Icon';
 import { palette, radii, shadows } from '../../../styles/theme';
 import { PLACE_VALUES, type Place } from '../../kit/baseTen';
 import { BLOCK_COLORS } from '../../kit/BaseTenBlock';
@@ -10,6 +9,7 @@ import { useSceneState } from '../../kit/SceneContext';
 import { SceneText } from '../../kit/SceneText';
 import { useSceneLayout } from '../../kit/Stage';
 import { Tween } from '../../kit/Tween';
+import { VerdictBadge } from '../../kit/VerdictBadge';
 import { getSiteCenter, getSiteTop } from '../layout';
 import type { RegroupingData, RegroupingMove } from './model';
 import { getColumnMarks, listColumnDigits } from './site';
@@ -80,13 +80,7 @@ export function ColumnBoard({ data, move, focusedPlace }: ColumnBoardProps): Rea
         ))}
       </Box>
       {(phase === 'right' || phase === 'wrong') && (
-        <Box frame={{ x: -22, y: height - 36, width: 30, height: 30 }} style={styles.verdict}>
-          <Icon
-            name={phase === 'right' ? 'checkmark-circle' : 'close-circle'}
-            color={phase === 'right' ? palette.rightEdge : palette.wrong}
-            size={28}
-          />
-        </Box>
+        <VerdictBadge center={{ x: -9, y: height - 21 }} isRight={phase === 'right'} />
       )}
     </Tween>
   );
@@ -118,5 +112,4 @@ const styles = StyleSheet.create({
     borderColor: palette.ink,
     backgroundColor: palette.white,
   },
-  verdict: { borderRadius: radii.pill, backgroundColor: palette.white },
 });
