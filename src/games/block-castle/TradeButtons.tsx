@@ -59,12 +59,16 @@ export function TradeButtons({
           <Picture source={hammer} size={34} />
         </SceneButton>
       )}
-      {fused && guidedTrade === 'fuse' && (
-        <GuideHand controlId="block-castle/fuse" from={getCenter(fuseFrame)} />
-      )}
-      {smashed && guidedTrade === 'smash' && (
-        <GuideHand controlId="block-castle/smash" from={getCenter(smashFrame)} />
-      )}
+      <GuideHand
+        controlId="block-castle/fuse"
+        from={getCenter(fuseFrame)}
+        isVisible={fused !== null && guidedTrade === 'fuse'}
+      />
+      <GuideHand
+        controlId="block-castle/smash"
+        from={getCenter(smashFrame)}
+        isVisible={smashed !== null && guidedTrade === 'smash'}
+      />
     </>
   );
 }

@@ -10,13 +10,15 @@ import { useSceneLayout } from './Stage';
 const TAP_DISTANCE = 12;
 const RETURN_SPRING = { duration: 300, dampingRatio: 0.7 };
 
-interface DraggableProps {
+export interface DraggableProps {
   label: string;
   frame: Frame;
   /** The tap alternative to the drag. Screen readers activate it too. */
   onTap(): void;
   /** Receives the release point in scene coordinates. Return false to spring back to `frame`. */
   onDrop(point: Point): boolean;
+  /** Called with true when a finger lands, and with false when the touch ends or is cancelled. */
+  onHoldChange?(isHeld: boolean): void;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -28,6 +30,7 @@ export function Draggable({
   frame,
   onTap,
   onDrop,
+  onHoldChange,
   disabled = false,
   style,
   children,
@@ -38,6 +41,7 @@ export function Draggable({
   const offsetY = useSharedValue(0);
 
   const finishDrag = (point: Point | null): void => {
+    onHoldChange?.(false);
     const isAccepted = point !== null && onDrop(point);
     offsetX.set(isAccepted ? 0 : withSpring(0, RETURN_SPRING));
     offsetY.set(isAccepted ? 0 : withSpring(0, RETURN_SPRING));
@@ -50,6 +54,7 @@ export function Draggable({
       'worklet';
       touchStart.set(numberOfTouches === 1 && touch ? { x: touch.absoluteX, y: touch.absoluteY } : null);
       if (numberOfTouches > 1) scheduleOnRN(finishDrag, null);
+      else if (onHoldChange) scheduleOnRN(onHoldChange, true);
     })
     .onTouchesMove(({ changedTouches: [touch] }) => {
       'worklet';

@@ -1,4 +1,4 @@
-import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
+import { createContext, useContext, useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 import { pointingHand } from '../../assets/art/common';
@@ -21,25 +21,16 @@ interface GuideHandProps {
   from: Point;
   /** Omit to demonstrate a tap. */
   to?: Point;
+  /** Set this to false instead of unmounting the hand, or the input that hides it does not mark it as seen. */
+  isVisible?: boolean;
 }
 
 const HAND_SIZE = 56;
 const FINGERTIP = { x: 22, y: 4 };
 
-function HandAnimation({
-  controlId,
-  from,
-  to = from,
-  guide,
-}: GuideHandProps & { guide: GuideState }): ReactNode {
-  const { inputCount, onControlSeen } = guide;
+function HandAnimation({ from, to = from }: Pick<GuideHandProps, 'from' | 'to'>): ReactNode {
   const { phase } = useSceneState();
   const isMotionReduced = useReducedMotion();
-  const [initialInputCount] = useState(inputCount);
-  const hasChildActed = inputCount > initialInputCount;
-  useEffect(() => {
-    if (hasChildActed) onControlSeen(controlId);
-  }, [hasChildActed, onControlSeen, controlId]);
   if (phase !== 'asking') return null;
 
   const start = [{ translateX: 0 }, { translateY: 0 }];
@@ -68,10 +59,17 @@ function HandAnimation({
 }
 
 /** Demonstrates a control the first time a child meets it, until the child acts. It must not point at the answer. */
-export function GuideHand(props: GuideHandProps): ReactNode {
+export function GuideHand({ controlId, from, to, isVisible = true }: GuideHandProps): ReactNode {
   const guide = useContext(GuideContext);
-  if (!guide || guide.seenControlIds.includes(props.controlId)) return null;
-  return <HandAnimation key={props.controlId} {...props} guide={guide} />;
+  const isShown = isVisible && guide !== null && !guide.seenControlIds.includes(controlId);
+  const lastShownRef = useRef<{ controlId: string; inputCount: number } | null>(null);
+  useEffect(() => {
+    if (!guide) return;
+    const lastShown = lastShownRef.current;
+    lastShownRef.current = isShown ? { controlId, inputCount: guide.inputCount } : null;
+    if (lastShown && guide.inputCount > lastShown.inputCount) guide.onControlSeen(lastShown.controlId);
+  }, [guide, isShown, controlId]);
+  return isShown ? <HandAnimation key={controlId} from={from} to={to} /> : null;
 }
 
 const styles = StyleSheet.create({ hand: { position: 'absolute', zIndex: 200, pointerEvents: 'none' } });

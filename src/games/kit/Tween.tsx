@@ -32,9 +32,11 @@ interface TweenProps extends Partial<Omit<Pose, 'x' | 'y'>> {
 }
 
 function getPoseStyle({ x, y, rotation, scale, opacity }: Pose): Pick<ViewStyle, 'opacity' | 'transform'> {
+  // Reanimated's native angle parser throws on exponent notation, such as 1e-15deg.
+  const rotate = `${rotation.toFixed(2)}deg`;
   return {
     opacity,
-    transform: [{ translateX: x }, { translateY: y }, { rotate: `${rotation}deg` }, { scale }],
+    transform: [{ translateX: x }, { translateY: y }, { rotate }, { scale }],
   };
 }
 

@@ -1,19 +1,18 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { palette, radii } from '../../styles/theme';
-import { Draggable } from '../kit/Draggable';
+import type { ConveyorPiece } from '../kit/Conveyor';
 import { containsPoint, SCENE_WIDTH, type Point } from '../kit/geometry';
 import { GuideHand } from '../kit/GuideHand';
 import { useSceneLayout } from '../kit/Stage';
 import { useSoundEffect } from '../kit/useSoundEffect';
 import type { SceneProps } from '../types';
+import { Belt } from './Belt';
 import { Bin } from './Bin';
-import { Conveyor } from './Conveyor';
 import { getBeltFrame, getBinFrame, SLOT_SIZE } from './layout';
 import { describeFigure, isInCategory, type ShapesData, type ShapesMove, type SortData } from './model';
 import { PiecePicture } from './PiecePicture';
 
-const SLOT_FRAME = { x: 0, y: 0, width: SLOT_SIZE, height: SLOT_SIZE };
 const DROP_MARGIN = 4;
 
 type Props = SceneProps<ShapesData, ShapesMove> & { data: SortData };
@@ -49,26 +48,23 @@ export function SortingLine({ data, item, move, phase, focus, onChange }: Props)
     return true;
   };
 
-  const slots = pieces.map(
-    (piece, pieceIndex) =>
-      move.binIndices[pieceIndex] === null && (
-        <Draggable
-          key={pieceIndex}
-          label={`Shape ${pieceIndex + 1}: ${describeFigure(piece.figure)}${pieceIndex === selectedIndex ? ', picked up' : ''}`}
-          frame={SLOT_FRAME}
-          style={pieceIndex === activeIndex && styles.active}
-          onTap={() => toggleSelection(pieceIndex)}
-          onDrop={(point) => dropPiece(pieceIndex, point)}
-        >
-          <PiecePicture
-            piece={piece}
-            pieceIndex={pieceIndex}
-            size={SLOT_SIZE - 2}
-            hasCornerDots={item.hasSupport || phase === 'solution'}
-          />
-        </Draggable>
+  const beltPieces = pieces.map((piece, pieceIndex): ConveyorPiece | null => {
+    if (move.binIndices[pieceIndex] !== null) return null;
+    return {
+      label: `Shape ${pieceIndex + 1}: ${describeFigure(piece.figure)}${pieceIndex === selectedIndex ? ', picked up' : ''}`,
+      style: pieceIndex === activeIndex && styles.active,
+      onTap: () => toggleSelection(pieceIndex),
+      onDrop: (point) => dropPiece(pieceIndex, point),
+      children: (
+        <PiecePicture
+          piece={piece}
+          pieceIndex={pieceIndex}
+          size={SLOT_SIZE - 2}
+          hasCornerDots={item.hasSupport || phase === 'solution'}
+        />
       ),
-  );
+    };
+  });
   return (
     <>
       {bins.map((category, binIndex) => (
@@ -86,7 +82,7 @@ export function SortingLine({ data, item, move, phase, focus, onChange }: Props)
           }
         />
       ))}
-      <Conveyor slots={slots} isStopped={selectedIndex !== null} />
+      <Belt pieces={beltPieces} isStopped={selectedIndex !== null} />
       <GuideHand
         controlId="shape-factory/sort"
         from={{ x: SCENE_WIDTH / 2, y: beltY + 50 }}

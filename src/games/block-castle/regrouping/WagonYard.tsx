@@ -66,13 +66,12 @@ export function WagonYard({ item: { data }, move, onChange, onCommit }: WagonYar
         frame={{ ...buttonRow, x: 222, width: 130 }}
         onPress={() => onChange({ ...move, isKeypadRequested: true, blockedPlace: undefined })}
       />
-      {!findNeededTrade(data, move) && (
-        <GuideHand
-          controlId="block-castle/wagon"
-          from={getCenter(getWagonFrame(guidedBayFrame))}
-          to={getCenter(guidedBayFrame)}
-        />
-      )}
+      <GuideHand
+        controlId="block-castle/wagon"
+        from={getCenter(getWagonFrame(guidedBayFrame))}
+        to={getCenter(guidedBayFrame)}
+        isVisible={!findNeededTrade(data, move)}
+      />
     </>
   );
 }
