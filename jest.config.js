@@ -43,7 +43,13 @@ function createPhoneProject(platform) {
 module.exports = {
   testTimeout: 120_000,
   projects: [
-    { ...sharedConfig, displayName: 'node', testMatch: ['<rootDir>/test/{unit,games}/**/*.test.ts'] },
+    {
+      ...sharedConfig,
+      displayName: 'node',
+      // Global lookups are slow inside Jest's sandbox, and the property tests make millions.
+      sandboxInjectedGlobals: ['Array', 'JSON', 'Math', 'Object', 'Promise', 'Symbol'],
+      testMatch: ['<rootDir>/test/{unit,games}/**/*.test.ts'],
+    },
     createPhoneProject('ios'),
     createPhoneProject('android'),
     { ...sharedConfig, displayName: 'emulator', testMatch: ['<rootDir>/test/emulator/**/*.test.ts'] },
