@@ -15,18 +15,13 @@ import {
 } from '../engine/sessions';
 import { createSkillProgress } from '../engine/skillProgress';
 import type { Difficulty } from '../games/round/dealer';
-import { explorerSelected } from './familySlice';
 import { updateActiveExplorer } from './familyThunks';
 import type { AppThunk } from './rootReducer';
 import { selectActiveExplorer } from './selectors';
 
 export function beginSession(activity: Activity): AppThunk {
-  return (dispatch, getState, { createId }) => {
-    // Without a selection the oldest explorer is active, and a sync can download an older one mid-round.
-    const activeExplorer = selectActiveExplorer(getState());
-    if (activeExplorer) dispatch(explorerSelected(activeExplorer.profile.id));
+  return (dispatch, _getState, { createId }) =>
     dispatch(updateActiveExplorer((explorer, { now }) => startSession(explorer, createId(), activity, now)));
-  };
 }
 
 export function readSkillDifficulty(skillId: SkillId): AppThunk<Difficulty> {

@@ -11,8 +11,8 @@ import {
 } from '../../services/cloud/format';
 import type { CloudDocument } from '../../services/cloud/types';
 import { backUpCorruptExplorer, findUnreadableExplorer } from '../../services/storage/family';
-import { explorerRemoved, explorerUpdated } from '../familySlice';
-import { selectPendingDeletionIds } from '../selectors';
+import { explorerRemoved, explorerSelected, explorerUpdated } from '../familySlice';
+import { selectActiveExplorer, selectPendingDeletionIds } from '../selectors';
 import { readAllChanges } from './changePages';
 import { applySyncUpdate, assertRunActive, attemptStep, getExplorer, type SyncRun } from './syncRun';
 
@@ -39,6 +39,8 @@ async function downloadNewExplorer(run: SyncRun, { id, syncedAt }: CloudDocument
   const state = run.getState();
   if (!cloudState || state.family.explorers[id] || selectPendingDeletionIds(state, run.userId).includes(id))
     return;
+  // Without a selection the oldest explorer is active, so an older one would replace a child who is playing.
+  run.dispatch(explorerSelected(selectActiveExplorer(state)?.profile.id ?? id));
   const now = run.clock.getTime();
   const explorer = { ...createExplorer(cloudState.profile, now), profile: cloudState.profile };
   run.dispatch(explorerUpdated(setCursor(applyCloudState(explorer, cloudState, now), 'state', syncedAt)));
