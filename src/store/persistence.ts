@@ -82,6 +82,11 @@ export function createPersistenceMiddleware(storage: KeyValueStorage): Middlewar
         enqueueWrite(id, () => writeExplorer(id));
       }
       if (explorerRemoved.match(action)) enqueueWrite(action.payload, () => writeExplorer(action.payload));
+      if (familyLoaded.match(action)) {
+        // Resumes archiving that was interrupted by a kill.
+        for (const [id, { unarchivedSessions }] of Object.entries(action.payload.explorers))
+          if (unarchivedSessions.length > 0) enqueueWrite(id, () => writeExplorer(id));
+      }
       return result;
     };
   };
