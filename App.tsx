@@ -1,4 +1,3 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -8,6 +7,7 @@ import { Provider } from 'react-redux';
 import headingFont from './src/assets/fonts/Fredoka-SemiBold.ttf';
 import mathFont from './src/assets/fonts/Numpaw-Bold.ttf';
 import bodyFont from './src/assets/fonts/Numpaw-Regular.ttf';
+import { ICON_FONT_SOURCE } from './src/components/Icon';
 import { ToastHost } from './src/components/ToastHost';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { SyncTriggers } from './src/screens/account/SyncTriggers';
@@ -27,7 +27,7 @@ const FONT_SOURCES = {
   [fonts.heading]: headingFont,
   [fonts.body]: bodyFont,
   [fonts.math]: mathFont,
-  ...Ionicons.font,
+  ...ICON_FONT_SOURCE,
 };
 
 function AppContent(): ReactNode {

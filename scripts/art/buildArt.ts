@@ -7,7 +7,7 @@ const AREAS_DIRECTORY = 'scripts/art/areas';
 const OUTPUT_DIRECTORY = 'src/assets/art';
 const EMOJI_DIRECTORY = 'node_modules/@lobehub/fluent-emoji-3d/assets';
 const EMOJI_SIZE_PX = 192;
-const WEBP_OPTIONS = { quality: 80, alphaQuality: 85, smartSubsample: true };
+const WEBP_OPTIONS = { quality: 72, alphaQuality: 70, effort: 5, smartSubsample: true };
 
 async function buildArea(areaName: string): Promise<void> {
   const { area }: { area: ArtArea } = await import(`./areas/${areaName}/index.ts`);

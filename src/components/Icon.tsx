@@ -1,7 +1,14 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import createIconSet from '@expo/vector-icons/createIconSet';
 import type { ReactNode } from 'react';
+import iconGlyphs from '../assets/fonts/iconGlyphs.json';
+import iconFont from '../assets/fonts/IoniconsSubset.ttf';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+/** To use another Ionicons name, write it in the code and run `npm run fonts`. */
+export type IconName = keyof typeof iconGlyphs;
+
+const Ionicons = createIconSet<IconName, 'IoniconsSubset'>(iconGlyphs, 'IoniconsSubset', iconFont);
+
+export const ICON_FONT_SOURCE = Ionicons.font;
 
 interface IconProps {
   name: IconName;

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import { lazy, Suspense, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon } from '../components/Icon';
+import { Icon, type IconName } from '../components/Icon';
 import { MapScreen } from '../screens/map/MapScreen';
 import type { TabParams } from '../screens/routes';
 import { fonts, useTheme } from '../styles/theme';
@@ -16,13 +16,14 @@ const TAB_BAR_HEIGHT = 66;
 
 function createTabOptions(
   title: string,
-  icon: 'map' | 'flash' | 'play-circle' | 'paw',
+  activeIcon: IconName,
+  inactiveIcon: IconName,
 ): BottomTabNavigationOptions {
   return {
     title,
     tabBarAccessibilityLabel: title,
     tabBarIcon: ({ focused, color }) => (
-      <Icon name={focused ? icon : `${icon}-outline`} color={color} size={28} />
+      <Icon name={focused ? activeIcon : inactiveIcon} color={color} size={28} />
     ),
   };
 }
@@ -43,18 +44,22 @@ export function TabNavigator(): ReactNode {
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 4 },
       }}
     >
-      <Tab.Screen name="Map" component={MapScreen} options={createTabOptions('Map', 'map')} />
+      <Tab.Screen name="Map" component={MapScreen} options={createTabOptions('Map', 'map', 'map-outline')} />
       <Tab.Screen
         name="Tricks"
         component={TricksScreen}
-        options={createTabOptions('Speed Tricks', 'flash')}
+        options={createTabOptions('Speed Tricks', 'flash', 'flash-outline')}
       />
       <Tab.Screen
         name="Videos"
         component={VideosScreen}
-        options={createTabOptions('Videos', 'play-circle')}
+        options={createTabOptions('Videos', 'play-circle', 'play-circle-outline')}
       />
-      <Tab.Screen name="PetHome" component={PetHomeScreen} options={createTabOptions('Pet Home', 'paw')} />
+      <Tab.Screen
+        name="PetHome"
+        component={PetHomeScreen}
+        options={createTabOptions('Pet Home', 'paw', 'paw-outline')}
+      />
     </Tab.Navigator>
   );
 }

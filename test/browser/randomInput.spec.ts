@@ -15,6 +15,8 @@ test.use({ expectedProblems: /play\(\) request was interrupted/, viewport: { wid
 
 /** Half of the gestures start on a control and half anywhere. One in five is a drag. */
 async function performRandomGestures(page: Page, seed: number, gestureCount: number) {
+  // Otherwise Chromium treats a horizontal drag as its own back gesture.
+  await page.addStyleTag({ content: 'html, body { overscroll-behavior: none }' });
   const random = createRandom(seed);
   const session = await page.context().newCDPSession(page);
   const sendTouch = (type, ...touchPoints) => session.send('Input.dispatchTouchEvent', { type, touchPoints });
