@@ -9,6 +9,9 @@ const SOURCE_PATHS = {
   'Numpaw-Bold': 'andika/Andika_700Bold.ttf',
 };
 
+const ASCENDER_UNITS = 2130;
+const DESCENDER_UNITS = -430;
+
 // Latin through Extended-A plus math signs. A nickname in another script uses the system font.
 const CHARACTERS = `${String.fromCodePoint(...createRange(0x160, 0x20))}−–—‘’“”…•⅓⅔≠←→`;
 
@@ -20,10 +23,18 @@ function replaceReservedName(font: Buffer): Buffer {
   return Buffer.from(renamed, 'latin1');
 }
 
+/** Andika's lines are 1.61 em high, and iOS does not centre text in a smaller lineHeight. This makes them 1.25 em. */
+function tightenLineMetrics(font: Buffer): void {
+  const tableOffset = font.readUInt32BE(font.indexOf('hhea') + 8);
+  font.writeInt16BE(ASCENDER_UNITS, tableOffset + 4);
+  font.writeInt16BE(DESCENDER_UNITS, tableOffset + 6);
+}
+
 async function buildFonts(): Promise<void> {
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   for (const [name, sourcePath] of Object.entries(SOURCE_PATHS)) {
     const source = await readFile(`node_modules/@expo-google-fonts/${sourcePath}`);
+    if (sourcePath.startsWith('andika/')) tightenLineMetrics(source);
     // Name records 0, 13 and 14 hold the copyright and licence, which the OFL requires in every copy.
     const subset = await subsetFont(replaceReservedName(source), CHARACTERS, {
       targetFormat: 'sfnt',

@@ -7,13 +7,14 @@ interface PictureProps extends Pick<ImageProps, 'style' | 'contentFit' | 'conten
   size?: number;
 }
 
-/** A bundled decorative image. */
+/** A bundled decorative image. It is not downscaled, because a game's stage enlarges it after layout. */
 export function Picture({ size, style, contentFit = 'contain', ...props }: PictureProps): ReactNode {
   const sizeStyle = size !== undefined && { width: size, height: size };
   return (
     <Image
       accessibilityLabel=""
       draggable={false}
+      allowDownscaling={false}
       contentFit={contentFit}
       style={[sizeStyle, style]}
       {...props}

@@ -50,6 +50,7 @@ export function convertToSpeech(text: string): string {
     .replace(/(\d+):(\d\d)/g, (_, hour: string, minute: string) => formatSpokenTime(hour, Number(minute)))
     .replace(/\$(\d+)/g, (_, dollars: string) => formatCount(Number(dollars), 'dollar'))
     .replace(/(\d+)¢/g, (_, cents: string) => formatCount(Number(cents), 'cent'))
+    .replace(/\s\?$/, ' what?')
     .replace(/(^|\s)\?/g, '$1what')
     .replace(/[+−×÷=<>&]/g, (symbol) => ` ${SYMBOL_WORDS[symbol]} `)
     .replace(/\d+/g, (digits) => spellNumber(Number(digits)))

@@ -97,6 +97,8 @@ export interface GameRules<Data, Move> {
    * its hint, without a `focus`, and shows the first step on the child's tap.
    */
   skipsSecondTry?: boolean;
+  /** When the timer runs out, a complete move is judged as the child's answer. */
+  commitsOnTimeout?: boolean;
 }
 
 /** `presenting` and `asking` differ only in that input is closed during the first. */

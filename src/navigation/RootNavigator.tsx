@@ -36,7 +36,8 @@ function renderGameLayout({ children }: { children: ReactNode }): ReactElement {
 
 export function RootNavigator(): ReactNode {
   const { isDark, primary, page, card, text, border } = useTheme();
-  const hasExplorer = useAppSelector((state) => selectActiveExplorer(state) !== undefined);
+  const activeProfileId = useAppSelector((state) => selectActiveExplorer(state)?.profile.id);
+  const hasExplorer = activeProfileId !== undefined;
   const [isVideoOpen, setIsVideoOpen] = useState(false);
   useAudioSettings(!isVideoOpen);
   useBadgeAwards();
@@ -57,7 +58,12 @@ export function RootNavigator(): ReactNode {
             <Stack.Screen name="SwitchExplorer" component={SwitchExplorerScreen} />
             <Stack.Screen name="SkillLaunch" component={SkillLaunchScreen} layout={renderGameLayout} />
             <Stack.Screen name="VideoPlayer" component={VideoPlayerScreen} layout={renderGameLayout} />
-            <Stack.Group screenOptions={GAME_OPTIONS} screenLayout={renderGameLayout}>
+            {/* The key closes a running game when sync removes its explorer. */}
+            <Stack.Group
+              navigationKey={activeProfileId}
+              screenOptions={GAME_OPTIONS}
+              screenLayout={renderGameLayout}
+            >
               <Stack.Screen name="Lesson" component={LessonScreen} />
               <Stack.Screen name="Game" component={GameScreen} />
               <Stack.Screen name="Results" component={ResultsScreen} />

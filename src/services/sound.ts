@@ -17,13 +17,10 @@ export function createSound(): Sound {
   const players = new Map<number, AudioPlayer>();
   let areEffectsEnabled = false;
 
+  // Narration shares the audio session, and a child who cannot read needs it with the ringer off.
+  void ignoreFailure(() => setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' }));
+
   function getPlayer(source: number): AudioPlayer {
-    if (players.size === 0) {
-      // Narration shares the audio session, and a child who cannot read needs it with the ringer off.
-      void ignoreFailure(() =>
-        setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' }),
-      );
-    }
     // Without keepAudioSessionActive, iOS deactivates the session after an effect and cuts off speech.
     const player = players.get(source) ?? createAudioPlayer(source, { keepAudioSessionActive: true });
     players.set(source, player);

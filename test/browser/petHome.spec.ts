@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { expectAccessibleScreen } from './support/accessibility';
 import { repeatAnswer } from '../../dev/scenarios/simulatedChild';
 import { purchaseItem } from '../../src/engine/shop';
 import {

@@ -62,7 +62,7 @@ export function createColumnsItem(bed: Bed, crop: Crop): ArraysContent {
   return {
     ...createRowsItem(bed, crop),
     text: `Plant ${bed.columnCount} columns of ${bed.rowCount}.\nHow many ${crop}?`,
-    hint: 'Columns go up and down. Check your columns, then add them up one at a time.',
+    hint: 'Columns go up and down. Check your columns, then add up the rows.',
     steps: [
       createStep(`A column goes up and down. Plant ${bed.rowCount} in the first column.`, 'first-column', {
         bed: { ...bed, columnCount: 1 },

@@ -74,7 +74,8 @@ export function BoulderPiece({ layout, crystals, startIndex, endIndex }: Boulder
   const gemRadius = Math.min(crystals.includes(10) ? 11 : 21, layout.stride * 0.46);
   const gemPaths = listCenters(1).map((center) => createGemPath(center, gemRadius));
   return (
-    <Svg width={width} height={height}>
+    // Android caches a ClipPath's outline, so a new outline needs a new Svg.
+    <Svg key={clipId} width={width} height={height}>
       <Defs>
         <ClipPath id={clipId}>
           <Path d={`M${clipPoints.map(({ x, y }) => `${x} ${y}`).join('L')}z`} />

@@ -63,7 +63,7 @@ export function createPartnersItem(boulder: number, piece: number): Content {
   return createItem(
     { task: 'partners', boulder, cart: piece, unknown: 'remainder' },
     {
-      instruction: `Break ${piece} off of ${boulder}.`,
+      instruction: `Break off ${piece} from ${boulder}.`,
       hint: `Count to ${piece} along the crystals and smash there. Then count the other piece.`,
       plan: `The boulder holds ${boulder} crystals. The cart needs ${piece}.`,
       aim: `Count to ${piece}. Put the chisel right after that crystal.`,
@@ -78,7 +78,7 @@ export function createTensAndOnesItem(boulder: number, piece: number): Content {
   return createItem(
     { task: 'partners', boulder, cart: piece, unknown: 'remainder' },
     {
-      instruction: `Break ${piece} off of ${boulder}.`,
+      instruction: `Break off ${piece} from ${boulder}.`,
       hint: 'Each tall crystal is a ten. Each small one is a one. What is the other piece worth?',
       plan: `${boulder} is ${describeCrystals(boulder)}. The cart needs ${piece}.`,
       aim: `Count off ${describeCrystals(piece)}. Put the chisel there.`,
@@ -106,7 +106,7 @@ export function createAcrossTenItem(data: BoulderData): Content {
       instruction: `Break ${boulder} to fill a ten.`,
       hint: `How many does ${cart} need to reach the next ten? Break off that many. Then add the rest.`,
       plan: `Tens are easy to add to. ${cart} needs ${piece} more to make ${ten}.`,
-      conclusion: `The two pieces still add all ${boulder}, so ${equation}.`,
+      conclusion: `The two pieces still make ${boulder}, so ${equation}.`,
     });
   }
   return createItem(data, {
@@ -114,6 +114,6 @@ export function createAcrossTenItem(data: BoulderData): Content {
     instruction: `Break ${boulder} to go down to a ten.`,
     hint: `How many ones can you take from ${cart} to land on a ten? Break off that many. Then take away the rest.`,
     plan: `Tens are easy to take from. Taking ${piece} from ${cart} lands on ${ten}.`,
-    conclusion: `The two pieces still take away all ${boulder}, so ${equation}.`,
+    conclusion: `The two pieces still make ${boulder}, so ${equation}.`,
   });
 }

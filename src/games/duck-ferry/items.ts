@@ -88,8 +88,8 @@ export function createSplitItem(duckCount: number, isCountGiven: boolean): Conte
   const equation = `${duckCount} = ${half} + ${half}`;
   return {
     text: isCountGiven
-      ? `Share ${duckCount} ducks\non two equal rafts.`
-      : 'Count the ducks. Share\nthem on two equal rafts.',
+      ? `Share ${duckCount} ducks\nequally on two rafts.`
+      : 'Count the ducks. Share\nthem equally on two rafts.',
     summary: `Write ${duckCount} as a sum of two equal numbers.`,
     hint: 'Think of your doubles. Which number plus itself gives every duck one seat?',
     steps: [

@@ -59,7 +59,7 @@ function pickNumerals({ random, isEasy }: ItemRequest): number[] {
 
 export const rules: GameRules<OddEvenData, OddEvenMove> = {
   levels: [
-    { objective: 'Pair up to 10 ducks to find odd and even.', kinds: listFlockKinds(3, SMALL_CAPACITY) },
+    { objective: 'Pair up small flocks to find odd and even.', kinds: listFlockKinds(3, SMALL_CAPACITY) },
     { objective: 'Pair up big flocks of up to 20 ducks.', kinds: listFlockKinds(11, LARGE_CAPACITY) },
     {
       objective: 'Split even numbers into two equal parts.',

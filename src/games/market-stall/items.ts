@@ -36,8 +36,8 @@ function listPaymentSteps(totalCents: number, denominations: Denomination[]): St
 }
 
 function describePaymentPlan(priceCents: number): string {
-  if (priceCents < DOLLAR) return 'Pay cents with coins. Start with the ones worth the most.';
-  if (priceCents % DOLLAR === 0) return 'Pay dollars with bills. Start with the ones worth the most.';
+  if (priceCents < DOLLAR) return 'Pay cents with coins. Start with the coins worth the most.';
+  if (priceCents % DOLLAR === 0) return 'Pay dollars with bills. Start with the bills worth the most.';
   return 'Pay the dollars with bills, then the cents with coins.';
 }
 

@@ -11,7 +11,6 @@ import type { TimesTablesData, TimesTablesMove } from './model';
 import { ROCKET_HEIGHT } from './Rocket';
 import { StarChart } from './StarChart';
 import { Starfield } from './Starfield';
-import { useArrival } from './useApproach';
 
 /** Height of the Boost button's row. */
 const DASHBOARD_HEIGHT = 96;
@@ -25,9 +24,6 @@ function Scene(props: SceneProps<TimesTablesData, TimesTablesMove>): ReactNode {
   const lastAnsweredIndex = phase === 'right' ? itemIndex : itemIndex - 1;
   // A lesson advances `itemIndex` without answers, so `solvedCount` bounds the streak.
   const streakCount = isFirstTry ? Math.min(solvedCount, lastAnsweredIndex - lastMissIndex) : 0;
-
-  // The timer stays at its last value during a second try, which therefore never commits by itself.
-  useArrival(phase === 'asking' && isFirstTry && move.digits !== '', () => onCommit(move));
 
   const isKeyed = item.data.gates.length === 0;
   const Run = isKeyed ? AsteroidRun : GateRun;

@@ -106,6 +106,7 @@ export const rules: GameRules<TimesTablesData, TimesTablesMove> = {
         'Lay out 5 rows of 6 raisins and say the fact together. Add a row, or eat one, and ask for the new fact. How much did the total change?',
     },
   },
+  commitsOnTimeout: true,
   createInitialMove: () => EMPTY_MOVE,
   judgeMove,
 };

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useServices } from '../../services/ServicesContext';
 import { palette, radii, shadows } from '../../styles/theme';
 import { EDGE_MARGIN } from './layout';
 import { MathText } from './MathText';
@@ -9,8 +10,12 @@ const LONG_TEXT_LENGTH = 84;
 
 /** Shows a hint or a worked step over the top of the scene. `children` are its buttons. */
 export function MessageBubble({ text, children }: { text: string; children?: ReactNode }): ReactNode {
+  const { speech } = useServices();
+  useEffect(() => {
+    if (!speech.isAvailable()) AccessibilityInfo.announceForAccessibility(text);
+  }, [speech, text]);
   return (
-    <View aria-live="polite" style={[styles.bubble, !children && styles.inert]}>
+    <View style={[styles.bubble, !children && styles.inert]}>
       <MathText
         role="alert"
         text={text}

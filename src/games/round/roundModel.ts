@@ -207,6 +207,10 @@ export function createRoundModel<Data, Move>(options: RoundOptions<Data, Move>):
     },
     expireTimer: () => {
       if (state.phase !== 'asking' || state.timerStatus !== 'running') return;
+      if (rules.commitsOnTimeout && rules.judgeMove(state.item.data, state.move).outcome !== 'incomplete') {
+        commitMove(state.move);
+        return;
+      }
       const results = reportFirstTry(false);
       setState({
         phase: 'timed-out',

@@ -1,18 +1,16 @@
-import { startTransition, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { RoundModel, RoundState } from './roundModel';
 
-/** The model's state. A judged answer renders as a transition, so VerdictStamp paints before the scene plays out. */
+/** The model's state. A judged answer arrives one task late, so VerdictStamp paints before the scene re-renders. */
 export function useRoundState(model: RoundModel<unknown, unknown>): RoundState<unknown, unknown> {
   const [state, setState] = useState(model.getState);
-  useEffect(
-    () =>
-      model.subscribe(() => {
-        const nextState = model.getState();
-        if (nextState.phase === 'right' || nextState.phase === 'wrong')
-          startTransition(() => setState(nextState));
-        else setState(nextState);
-      }),
-    [model],
-  );
+  useEffect(() => {
+    const copyState = (): void => setState(model.getState());
+    return model.subscribe(() => {
+      const { phase } = model.getState();
+      if (phase === 'right' || phase === 'wrong') setTimeout(copyState);
+      else copyState();
+    });
+  }, [model]);
   return state;
 }

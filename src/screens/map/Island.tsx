@@ -56,19 +56,12 @@ interface IslandProps {
   chapter: Chapter;
   explorer: Explorer;
   today: string;
-  nextSkillId?: SkillId;
+  petSkillId?: SkillId;
   scale: number;
   onOpenSkill(skillId: SkillId): void;
 }
 
-export function Island({
-  chapter,
-  explorer,
-  today,
-  nextSkillId,
-  scale,
-  onOpenSkill,
-}: IslandProps): ReactNode {
+export function Island({ chapter, explorer, today, petSkillId, scale, onOpenSkill }: IslandProps): ReactNode {
   const isLocked = !explorer.profile.openChapterIds.includes(chapter.id);
   return (
     <View style={styles.island}>
@@ -105,7 +98,7 @@ export function Island({
               starCount={countStars(progress)}
               isLocked={isLocked}
               hasReview={isReviewDue(progress, today)}
-              pet={skill.id === nextSkillId ? getPetAppearance(explorer) : null}
+              pet={skill.id === petSkillId ? getPetAppearance(explorer) : null}
               onOpen={onOpenSkill}
             />
           );

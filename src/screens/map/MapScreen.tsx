@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { CHAPTERS } from '../../data/chapters';
 import { ISLAND_WIDTH } from '../../data/islandLayout';
@@ -23,6 +23,8 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactNode {
   const today = useToday();
   const explorer = useFocusedExplorer();
   const scale = Math.min(useWindowDimensions().width / ISLAND_WIDTH, MAX_ISLAND_SCALE);
+  // The pet joins in a second render, which keeps Reanimated's initialization out of the Map's first frame.
+  const isPetShown = useDeferredValue(true, false);
   if (!explorer) return null;
 
   const [nextSkillId] = listNextSkillIds(explorer);
@@ -61,7 +63,7 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactNode {
             chapter={chapter}
             explorer={explorer}
             today={today}
-            nextSkillId={nextSkillId}
+            petSkillId={isPetShown ? nextSkillId : undefined}
             scale={scale}
             onOpenSkill={openSkill}
           />

@@ -11,7 +11,7 @@ const SKY_COLORS = ['#5FD0F3', '#CFF5FB'] as const;
 
 /** Introduces the selected pet. */
 export function PetBanner({ petId }: { petId: PetId }): ReactNode {
-  const petWidth = useWindowDimensions().height > 740 ? 150 : 90;
+  const petWidth = useWindowDimensions().height > 740 ? 150 : 68;
   return (
     <LinearGradient colors={SKY_COLORS} style={styles.banner}>
       <View style={styles.hill} />

@@ -22,6 +22,7 @@ function listLabelledElements(page: Page) {
 export async function createBrowserDriver(
   page: Page,
   advanceTime = (durationMs: number) => page.clock.runFor(durationMs),
+  tapDurationMs = 0,
 ): Promise<SceneDriver> {
   const session = await page.context().newCDPSession(page);
 
@@ -41,6 +42,7 @@ export async function createBrowserDriver(
       await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
     if (rest.length > 0) await page.waitForTimeout(FLING_AVOIDANCE_MS);
     if (holdMs > 0) await advanceTime(holdMs);
+    else if (tapDurationMs > 0) await page.waitForTimeout(tapDurationMs);
     await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
     await advanceTime(FRAME_MS);
   }

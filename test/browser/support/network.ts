@@ -10,5 +10,11 @@ export async function enterAirplaneMode(page: Page) {
       return route.fulfill({ path: `dev/dist${path === '/' ? '/index.html' : path}` });
     },
   );
+  // An image that is still loading would fail, which cannot happen to a bundled one.
+  await page.evaluate(() =>
+    Promise.allSettled(
+      [...document.images].map((image) => Object.assign(image, { loading: 'eager' }).decode()),
+    ),
+  );
   await page.context().setOffline(true);
 }

@@ -31,6 +31,7 @@ test.each([
   ['9 − 2', 'nine minus two'],
   ['4 + ? = 9', 'four plus what equals nine'],
   ['Is it 6 × 7?', 'Is it six times seven?'],
+  ['8 + 5 = ?', 'eight plus five equals what?'],
   ['3:05', 'three oh five'],
   ['4:00', "four o'clock"],
   ['$1 and 25¢', 'one dollar and twenty-five cents'],
