@@ -41,6 +41,7 @@ function createPhoneProject(platform) {
 }
 
 module.exports = {
+  maxWorkers: '100%',
   testTimeout: 120_000,
   projects: [
     {

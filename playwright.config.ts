@@ -1,11 +1,12 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 import which from 'which';
 
 const port = Number(process.env.PREVIEW_PORT ?? 4173);
 
 export default defineConfig({
   fullyParallel: true,
-  workers: '100%',
+  workers: availableParallelism(),
   timeout: 240_000,
   expect: { timeout: 20_000 },
   forbidOnly: true,
