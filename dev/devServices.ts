@@ -27,7 +27,6 @@ async function createBrowserServices(deviceServices: Services): Promise<Services
     url.searchParams.delete('scenario');
     window.history.replaceState(null, '', url);
   }
-  performance.mark('services-ready');
   return services;
 }
 

@@ -1,9 +1,9 @@
+import { SKILL_IDS } from '../../src/data/skills';
 import { repeatAnswer } from '../../dev/scenarios/simulatedChild';
-import { LISTED_SKILL_IDS } from '../games/gameSpec';
 import { expect, expectLargeTouchTargets, openScenario, test } from './support/fixtures';
 import { startRound } from './support/roundPlayer';
 
-for (const skillId of LISTED_SKILL_IDS) {
+for (const skillId of SKILL_IDS) {
   test(`${skillId}: a round with one miss, its hint and a second try scores 9 of 10`, async ({ page }) => {
     await openScenario(page, 'all-open');
     const player = await startRound(page, skillId);

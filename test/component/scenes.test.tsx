@@ -1,9 +1,10 @@
+import { SKILL_IDS } from '../../src/data/skills';
 import { GAME_TABLE } from '../../src/games/gameTable';
-import { LISTED_SKILL_IDS, loadGameSpec } from '../games/gameSpec';
+import { loadGameSpec } from '../games/gameSpec';
 import { rendererDriver } from './support/rendererDriver';
 import { renderRound, waitForInput } from './support/renderRound';
 
-describe.each(LISTED_SKILL_IDS)('%s', (skillId) => {
+describe.each(SKILL_IDS)('%s', (skillId) => {
   test.each([1, 2, 3, 4])('the scene takes a right answer for each kind of level %i', async (level) => {
     const game = await GAME_TABLE[skillId].loadGame();
     const { kinds } = game.rules.levels[level - 1];

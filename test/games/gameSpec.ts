@@ -1,6 +1,5 @@
 import type { SkillId } from '../../src/data/skills';
 import type { Random } from '../../src/engine/random';
-import { GAME_TABLE } from '../../src/games/gameTable';
 import type { Point } from '../../src/games/kit/geometry';
 import type { Item } from '../../src/games/types';
 
@@ -36,8 +35,6 @@ export interface GameSpec<Data = any, Move = any> {
   /** Answers the current item by touch, on a first or a second try. */
   playItem(driver: SceneDriver, isCorrect: boolean): Promise<void>;
 }
-
-export const LISTED_SKILL_IDS = Object.keys(GAME_TABLE) as SkillId[];
 
 export function loadGameSpec(skillId: SkillId): GameSpec {
   return require(`./${skillId}/spec`).spec;

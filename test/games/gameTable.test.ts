@@ -1,9 +1,9 @@
-import { getSkill } from '../../src/data/skills';
+import { getSkill, SKILL_IDS } from '../../src/data/skills';
 import { GAME_TABLE } from '../../src/games/gameTable';
-import { LISTED_SKILL_IDS, loadGameSpec } from './gameSpec';
+import { loadGameSpec } from './gameSpec';
 import { defineRulesSuite } from './rulesSuite';
 
-describe.each(LISTED_SKILL_IDS)('%s', (skillId) => {
+describe.each(SKILL_IDS)('%s', (skillId) => {
   defineRulesSuite(GAME_TABLE[skillId].loadRules, loadGameSpec(skillId));
 
   test("levels 1 to 4 cover exactly the skill's standards", async () => {

@@ -1,7 +1,7 @@
+import { SKILL_IDS } from '../../src/data/skills';
 import { execFileSync } from 'node:child_process';
 import { expect, expectLargeTouchTargets, getButton, openScenario, test } from '../browser/support/fixtures';
 import { startRound, waitForInput } from '../browser/support/roundPlayer';
-import { LISTED_SKILL_IDS } from '../games/gameSpec';
 import { createContactSheet, VIEWPORTS } from './contactSheet';
 
 /** Returns the number of kinds at each of levels 1 to 4. */
@@ -20,7 +20,7 @@ function countKinds(skillId: string) {
   );
 }
 
-for (const skillId of LISTED_SKILL_IDS) {
+for (const skillId of SKILL_IDS) {
   for (const [sizeName, viewport] of Object.entries(VIEWPORTS)) {
     test(`${skillId}-${sizeName}`, async ({ page }) => {
       await page.setViewportSize(viewport);

@@ -16,7 +16,7 @@ import { Starfield } from './Starfield';
 const DASHBOARD_HEIGHT = 96;
 
 function Scene(props: SceneProps<TimesTablesData, TimesTablesMove>): ReactNode {
-  const { item, itemIndex, move, phase, focus, solvedCount, onCommit } = props;
+  const { item, itemIndex, phase, focus, solvedCount } = props;
   const { sceneHeight } = useSceneLayout();
   const [lastMissIndex, setLastMissIndex] = useState(-1);
   const isFirstTry = lastMissIndex !== itemIndex;

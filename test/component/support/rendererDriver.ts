@@ -72,6 +72,7 @@ async function performGesture(element, scenePoints: Point[], holdMs = 0) {
   for (const point of scenePoints.slice(1)) await emitTouch('onTouchesMove', point);
   for (let heldMs = 0; heldMs < holdMs; heldMs += 50) await advanceTime(50);
   await emitTouch('onTouchesUp', scenePoints.at(-1));
+  await advanceTime(1);
 }
 
 export const rendererDriver: SceneDriver = {
@@ -81,6 +82,7 @@ export const rendererDriver: SceneDriver = {
     const element = findElement(label);
     if (findGesture(element)) await performGesture(element, [getScenePoint(element, CENTER)]);
     else await act(async () => fireEvent.press(element));
+    await advanceTime(1);
   },
   dragElement: (label, targetLabel) => {
     const element = findElement(label);
