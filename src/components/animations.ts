@@ -42,6 +42,25 @@ export const animations = css.create({
     animationDuration: 260,
     animationIterationCount: 3,
   },
+  sway: {
+    animationName: css.keyframes({
+      from: { transform: [{ rotate: '-10deg' }] },
+      to: { transform: [{ rotate: '10deg' }] },
+    }),
+    animationDuration: 700,
+    animationDirection: 'alternate',
+    animationIterationCount: 'infinite',
+    animationTimingFunction: 'ease-in-out',
+  },
+  spin: {
+    animationName: css.keyframes({
+      from: { transform: [{ rotate: '0deg' }] },
+      to: { transform: [{ rotate: '360deg' }] },
+    }),
+    animationDuration: 8000,
+    animationIterationCount: 'infinite',
+    animationTimingFunction: 'linear',
+  },
   popIn: {
     animationName: css.keyframes({
       from: { transform: [{ scale: 0.3 }] },

@@ -85,8 +85,3 @@ export function countStars({ mastered, level }: SkillProgress): number {
   if (level >= 4) return 2;
   return level >= 2 ? 1 : 0;
 }
-
-/** Returns correct ÷ attempts, or null when `attempts` is 0. */
-export function getAccuracy({ correct, attempts }: SkillProgress): number | null {
-  return attempts === 0 ? null : correct / attempts;
-}

@@ -6,6 +6,11 @@ import { SkillLaunchScreen } from '../screens/game/SkillLaunchScreen';
 import { CreateExplorerScreen } from '../screens/onboarding/CreateExplorerScreen';
 import { useBadgeAwards } from '../screens/pet-home/useBadgeAwards';
 import { ResultsScreen } from '../screens/results/ResultsScreen';
+import LessonScreen from '../screens/game/LessonScreen';
+import GameScreen from '../screens/game/GameScreen';
+import TrickLessonScreen from '../screens/tricks/TrickLessonScreen';
+import TrickPracticeScreen from '../screens/tricks/TrickPracticeScreen';
+import SwitchExplorerScreen from '../screens/profiles/SwitchExplorerScreen';
 import type { RootParams } from '../screens/routes';
 import { useAppSelector } from '../store/hooks';
 import { selectActiveExplorer } from '../store/selectors';
@@ -15,11 +20,7 @@ import { useAudioSettings } from './useAudioSettings';
 
 const Stack = createNativeStackNavigator<RootParams>();
 
-const LessonScreen = lazy(() => import('../screens/game/LessonScreen'));
-const GameScreen = lazy(() => import('../screens/game/GameScreen'));
-const TrickLessonScreen = lazy(() => import('../screens/tricks/TrickLessonScreen'));
-const TrickPracticeScreen = lazy(() => import('../screens/tricks/TrickPracticeScreen'));
-const SwitchExplorerScreen = lazy(() => import('../screens/profiles/SwitchExplorerScreen'));
+// Other screens use getComponent: inlineRequires defers their code too, without Suspense's 300 ms reveal delay.
 const GrownUpsNavigator = lazy(() => import('./GrownUpsNavigator'));
 const VideoPlayerScreen = lazy(() => import('../screens/videos/VideoPlayerScreen'));
 
@@ -55,8 +56,12 @@ export function RootNavigator(): ReactNode {
         {hasExplorer ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
-            <Stack.Screen name="SwitchExplorer" component={SwitchExplorerScreen} />
-            <Stack.Screen name="SkillLaunch" component={SkillLaunchScreen} layout={renderGameLayout} />
+            <Stack.Screen name="SwitchExplorer" getComponent={() => SwitchExplorerScreen} />
+            <Stack.Screen
+              name="SkillLaunch"
+              getComponent={() => SkillLaunchScreen}
+              layout={renderGameLayout}
+            />
             <Stack.Screen name="VideoPlayer" component={VideoPlayerScreen} layout={renderGameLayout} />
             {/* The key closes a running game when sync removes its explorer. */}
             <Stack.Group
@@ -64,11 +69,11 @@ export function RootNavigator(): ReactNode {
               screenOptions={GAME_OPTIONS}
               screenLayout={renderGameLayout}
             >
-              <Stack.Screen name="Lesson" component={LessonScreen} />
-              <Stack.Screen name="Game" component={GameScreen} />
-              <Stack.Screen name="Results" component={ResultsScreen} />
-              <Stack.Screen name="TrickLesson" component={TrickLessonScreen} />
-              <Stack.Screen name="TrickPractice" component={TrickPracticeScreen} />
+              <Stack.Screen name="Lesson" getComponent={() => LessonScreen} />
+              <Stack.Screen name="Game" getComponent={() => GameScreen} />
+              <Stack.Screen name="Results" getComponent={() => ResultsScreen} />
+              <Stack.Screen name="TrickLesson" getComponent={() => TrickLessonScreen} />
+              <Stack.Screen name="TrickPractice" getComponent={() => TrickPracticeScreen} />
             </Stack.Group>
           </>
         ) : (

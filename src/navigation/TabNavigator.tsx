@@ -1,16 +1,15 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
-import { lazy, Suspense, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/Icon';
 import { MapScreen } from '../screens/map/MapScreen';
+import TricksScreen from '../screens/tricks/TricksScreen';
+import VideosScreen from '../screens/videos/VideosScreen';
+import PetHomeScreen from '../screens/pet-home/PetHomeScreen';
 import type { TabParams } from '../screens/routes';
 import { fonts, useTheme } from '../styles/theme';
 
 const Tab = createBottomTabNavigator<TabParams>();
-
-const TricksScreen = lazy(() => import('../screens/tricks/TricksScreen'));
-const VideosScreen = lazy(() => import('../screens/videos/VideosScreen'));
-const PetHomeScreen = lazy(() => import('../screens/pet-home/PetHomeScreen'));
 
 const TAB_BAR_HEIGHT = 66;
 
@@ -33,7 +32,6 @@ export function TabNavigator(): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <Tab.Navigator
-      screenLayout={({ children }) => <Suspense>{children}</Suspense>}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: theme.primaryText,
@@ -47,17 +45,17 @@ export function TabNavigator(): ReactNode {
       <Tab.Screen name="Map" component={MapScreen} options={createTabOptions('Map', 'map', 'map-outline')} />
       <Tab.Screen
         name="Tricks"
-        component={TricksScreen}
+        getComponent={() => TricksScreen}
         options={createTabOptions('Speed Tricks', 'flash', 'flash-outline')}
       />
       <Tab.Screen
         name="Videos"
-        component={VideosScreen}
+        getComponent={() => VideosScreen}
         options={createTabOptions('Videos', 'play-circle', 'play-circle-outline')}
       />
       <Tab.Screen
         name="PetHome"
-        component={PetHomeScreen}
+        getComponent={() => PetHomeScreen}
         options={createTabOptions('Pet Home', 'paw', 'paw-outline')}
       />
     </Tab.Navigator>

@@ -7,11 +7,12 @@ import Animated, {
   type DerivedValue,
 } from 'react-native-reanimated';
 import { gear } from '../../assets/art/coin-dash';
+import { AnimatedView } from '../../components/AnimatedView';
 import { Picture } from '../../components/Picture';
 import { radii } from '../../styles/theme';
 import { Box } from '../kit/Box';
 import { Draggable } from '../kit/Draggable';
-import { createCenteredFrame, getFrameStyle, type Frame, type Point } from '../kit/geometry';
+import { createCenteredFrame, getFrameStyle, type Point } from '../kit/geometry';
 import { useSceneState } from '../kit/SceneContext';
 import { useGameClock } from '../kit/useGameClock';
 import { BELT_COIN_SIZE, getBeltPoint, type BeltLayout } from './layout';
@@ -19,9 +20,6 @@ import { NumberCoin } from './NumberCoin';
 
 const LAP_MS = 16_000;
 const UNTIMED_TIME_SCALE = 2;
-/** Coins rock instead of spinning, so that a 6 never reads as a 9. */
-const ROCK_DEGREES = 12;
-const ROCKS_PER_LAP = 7;
 const TRACK_WIDTH = 20;
 const COIN_FRAME = { x: 0, y: 0, width: BELT_COIN_SIZE, height: BELT_COIN_SIZE };
 
@@ -39,11 +37,7 @@ function BeltCoin({ value, hasDots, layout, lapCount, lapOffset, onGrab }: BeltC
     const laps = lapCount.get() + lapOffset;
     const { x, y } = getBeltPoint(layout, laps);
     return {
-      transform: [
-        { translateX: x - BELT_COIN_SIZE / 2 },
-        { translateY: y - BELT_COIN_SIZE / 2 },
-        { rotate: `${(ROCK_DEGREES * Math.sin(2 * Math.PI * ROCKS_PER_LAP * laps)).toFixed(2)}deg` },
-      ],
+      transform: [{ translateX: x - BELT_COIN_SIZE / 2 }, { translateY: y - BELT_COIN_SIZE / 2 }],
     };
   });
   // A finger that follows a moving coin travels too far for a tap, so every release grabs.
@@ -54,25 +48,11 @@ function BeltCoin({ value, hasDots, layout, lapCount, lapOffset, onGrab }: BeltC
   return (
     <Animated.View style={[getFrameStyle(COIN_FRAME), motionStyle]}>
       <Draggable label={`Grab coin ${value}`} frame={COIN_FRAME} onTap={handleRelease} onDrop={handleRelease}>
-        <NumberCoin value={value} size={BELT_COIN_SIZE} hasDots={hasDots} />
+        {/* Coins sway instead of spinning, so that a 6 never reads as a 9. */}
+        <AnimatedView animation="sway">
+          <NumberCoin value={value} size={BELT_COIN_SIZE} hasDots={hasDots} />
+        </AnimatedView>
       </Draggable>
-    </Animated.View>
-  );
-}
-
-interface GearProps {
-  frame: Frame;
-  lapCount: DerivedValue<number>;
-  turnsPerLap: number;
-}
-
-function Gear({ frame, lapCount, turnsPerLap }: GearProps): ReactNode {
-  const motionStyle = useAnimatedStyle(() => ({
-    transform: [{ rotate: `${360 * turnsPerLap * lapCount.get()}deg` }],
-  }));
-  return (
-    <Animated.View style={[getFrameStyle(frame), motionStyle]}>
-      <Picture source={gear} size={frame.width} />
     </Animated.View>
   );
 }
@@ -100,12 +80,15 @@ export function Belt({ coins, grabbedCoins, hasDots, layout, onGrab }: BeltProps
         style={styles.chain}
       />
       {[-1, 1].map((side) => (
-        <Gear
+        <Box
           key={side}
           frame={createCenteredFrame({ x: center.x + side * gearSize * 0.44, y: center.y }, gearSize)}
-          lapCount={lapCount}
-          turnsPerLap={2 * side}
-        />
+          style={{ transform: [{ scaleX: side }] }}
+        >
+          <AnimatedView animation="spin">
+            <Picture source={gear} size={gearSize} />
+          </AnimatedView>
+        </Box>
       ))}
       {coins.map(
         (value, index) =>

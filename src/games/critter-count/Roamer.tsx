@@ -5,6 +5,7 @@ import Animated, {
   useReducedMotion,
   type DerivedValue,
 } from 'react-native-reanimated';
+import { AnimatedView } from '../../components/AnimatedView';
 import { Draggable } from '../kit/Draggable';
 import { getFrameStyle, type Point } from '../kit/geometry';
 import { useSceneState } from '../kit/SceneContext';
@@ -39,11 +40,8 @@ export function Roamer({ route, seconds, onTouchChange, children, ...props }: Ro
     const { x, y } = getRoutePose(route, seconds.get());
     return { transform: [{ translateX: x }, { translateY: y }] };
   });
-  const gaitStyle = useAnimatedStyle(() => ({
-    transform: [
-      { scaleX: getRoutePose(route, seconds.get()).isFacingRight ? -1 : 1 },
-      { rotate: `${Math.round(8 * Math.sin((seconds.get() * route.velocity.x) / 3))}deg` },
-    ],
+  const facingStyle = useAnimatedStyle(() => ({
+    transform: [{ scaleX: getRoutePose(route, seconds.get()).isFacingRight ? -1 : 1 }],
   }));
   return (
     <Animated.View
@@ -53,7 +51,9 @@ export function Roamer({ route, seconds, onTouchChange, children, ...props }: Ro
       onTouchCancel={() => onTouchChange?.(false)}
     >
       <Draggable frame={ROAMER_FRAME} {...props}>
-        <Animated.View style={gaitStyle}>{children}</Animated.View>
+        <Animated.View style={facingStyle}>
+          <AnimatedView animation="sway">{children}</AnimatedView>
+        </Animated.View>
       </Draggable>
     </Animated.View>
   );

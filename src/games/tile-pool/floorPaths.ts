@@ -32,7 +32,7 @@ export function formatWavesPath(cells: Point[], tileSize: number): string {
     .join('');
 }
 
-/** A short stub of every grid line, wherever that line meets the floor's edge. */
+/** A short segment of every grid line, wherever that line meets the floor's edge. */
 export function formatTicksPath(rowLengths: number[], tileSize: number): string {
   const cells = listCells(rowLengths);
   const hasCell = (x: number, y: number): boolean => includesCell(cells, { x, y });

@@ -11,7 +11,7 @@ export const test = baseTest.extend<{ expectedProblems: RegExp | null }>({
   expectedProblems: [null, { option: true }],
   page: async ({ page, baseURL, expectedProblems }, runTest) => {
     const problems: string[] = [];
-    page.on('pageerror', (error) => problems.push(`Page error: ${error.stack ?? error.message}`));
+    page.on('pageerror', (error) => problems.push(`Page error: ${error.message} ${error.stack}`));
     page.on(
       'console',
       (message) => message.type() === 'error' && problems.push(`Console error: ${message.text()}`),

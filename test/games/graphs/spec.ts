@@ -64,7 +64,10 @@ async function readCounts(driver: SceneDriver, prefix: string): Promise<Counts> 
 async function sortCritters(driver: SceneDriver, isCorrect: boolean) {
   while (await findLabel(driver, /^Roaming/)) {
     await driver.tapElement(/^Roaming/);
-    const rightColumn = (await findLabel(driver, /^(Caught|The worm ends)/)).split(' ').at(-1);
+    const caughtLabel = await findLabel(driver, /^(Caught|The worm ends)/);
+    // A moving critter can evade a tap.
+    if (!caughtLabel) continue;
+    const rightColumn = caughtLabel.split(' ').at(-1);
     const counts = await readCounts(driver, 'Column');
     const isMisplaced = !isCorrect && !(await findLabel(driver, /^Roaming/));
     const column = isMisplaced
