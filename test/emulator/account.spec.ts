@@ -137,21 +137,29 @@ test('a round played offline waits, and syncs on reconnecting', async ({ page })
   await expect(getButton(page, 'Account, Synced')).toBeVisible();
 });
 
-test('a newly published playlist appears after the app returns to the foreground', async ({ page }) => {
-  await signInWithMo(page);
-  await returnToMap(page);
-  const videos = [{ ...bundledPlaylists[0].videos[0], id: 'dinosaurs-1' }];
-  await publishCatalogue([
-    ...bundledPlaylists,
-    { id: 'dinosaurs', subject: 'Math', title: 'Counting Dinosaurs', videos },
-  ]);
-  await returnFromBackground(page);
+test.describe('with thumbnails', () => {
+  // A signed-in device loads thumbnails. They are answered from a local file, so nothing leaves the browser.
+  test.use({ expectedProblems: /^Request: https:.*\/thumbnail\// });
+  test.beforeEach(({ page }) =>
+    page.route('**/thumbnail/*', (route) => route.fulfill({ path: 'src/assets/app/icon.png' })),
+  );
 
-  await expect(async () => {
-    await page.getByRole('tab', { name: 'Map' }).tap();
-    await page.getByRole('tab', { name: 'Videos' }).tap();
-    await expect(page.getByRole('heading', { name: 'Counting Dinosaurs' })).toBeVisible({ timeout: 2000 });
-  }).toPass();
+  test('a newly published playlist appears after the app returns to the foreground', async ({ page }) => {
+    await signInWithMo(page);
+    await returnToMap(page);
+    const videos = [{ ...bundledPlaylists[0].videos[0], id: 'dinosaurs-1' }];
+    await publishCatalogue([
+      ...bundledPlaylists,
+      { id: 'dinosaurs', subject: 'Math', title: 'Counting Dinosaurs', videos },
+    ]);
+    await returnFromBackground(page);
+
+    await expect(async () => {
+      await page.getByRole('tab', { name: 'Map' }).tap();
+      await page.getByRole('tab', { name: 'Videos' }).tap();
+      await expect(page.getByRole('heading', { name: 'Counting Dinosaurs' })).toBeVisible({ timeout: 2000 });
+    }).toPass();
+  });
 });
 
 test('the sign-in survives a restart', async ({ page }) => {
