@@ -49,7 +49,7 @@ function BeltCoin({ value, hasDots, layout, lapCount, lapOffset, onGrab }: BeltC
     <Animated.View style={[getFrameStyle(COIN_FRAME), motionStyle]}>
       <Draggable label={`Grab coin ${value}`} frame={COIN_FRAME} onTap={handleRelease} onDrop={handleRelease}>
         {/* Coins sway instead of spinning, so that a 6 never reads as a 9. */}
-        <AnimatedView animation="sway">
+        <AnimatedView animation="sway" style={styles.coin}>
           <NumberCoin value={value} size={BELT_COIN_SIZE} hasDots={hasDots} />
         </AnimatedView>
       </Draggable>
@@ -109,6 +109,7 @@ export function Belt({ coins, grabbedCoins, hasDots, layout, onGrab }: BeltProps
 }
 
 const styles = StyleSheet.create({
+  coin: { width: BELT_COIN_SIZE, height: BELT_COIN_SIZE, alignItems: 'center', justifyContent: 'center' },
   track: {
     borderRadius: radii.pill,
     borderWidth: TRACK_WIDTH,

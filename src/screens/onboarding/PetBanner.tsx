@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
   },
   bubble: {
     flexShrink: 1,
-    maxWidth: 180,
+    maxWidth: 220,
     padding: 12,
     borderRadius: radii.medium,
     borderBottomLeftRadius: 2,
