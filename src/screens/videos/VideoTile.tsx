@@ -50,7 +50,7 @@ export function VideoTile({ video, art, isOnline, canLoadThumbnail, onPress }: V
 }
 
 const styles = StyleSheet.create({
-  tile: { width: 164, borderRadius: radii.medium, borderBottomWidth: 4, overflow: 'hidden' },
+  tile: { width: 152, borderRadius: radii.medium, borderBottomWidth: 4, overflow: 'hidden' },
   thumbnail: { height: 96, alignItems: 'flex-end', justifyContent: 'flex-end' },
   faded: { opacity: 0.5 },
   playBadge: {
