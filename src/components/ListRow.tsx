@@ -45,7 +45,13 @@ export function ListRow({ icon, color, title, subtitle, onPress, accessory }: Li
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: touchSizes.main, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  row: {
+    minHeight: touchSizes.main,
+    paddingVertical: 4,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+  },
   iconSquare: { width: 44, height: 44, alignItems: 'center', justifyContent: 'center', borderRadius: 12 },
   text: { flex: 1 },
 });

@@ -4,6 +4,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, spacing, useTheme } from '../styles/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { MAX_TITLE_FONT_SCALE } from './textScale';
+
+const ROOT_TITLE_PROPS = { variant: 'title', maxFontSizeMultiplier: MAX_TITLE_FONT_SCALE } as const;
+const NESTED_TITLE_PROPS = { variant: 'heading' } as const;
 
 interface PageProps {
   title?: string;
@@ -40,7 +44,7 @@ export function Page({
         {title !== undefined && (
           <View style={[styles.column, styles.header]}>
             {onBack && <IconButton label="Back" icon="arrow-back" onPress={onBack} />}
-            <AppText variant={onBack ? 'heading' : 'title'} role="heading" style={styles.fill}>
+            <AppText {...(onBack ? NESTED_TITLE_PROPS : ROOT_TITLE_PROPS)} role="heading" style={styles.fill}>
               {title}
             </AppText>
             {headerAction}

@@ -1,15 +1,18 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { fonts, radii, spacing, useTheme } from '../styles/theme';
 import { AppText } from './AppText';
+import { useAnnouncement } from './useAnnouncement';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
   error?: string | null;
+  ref?: Ref<TextInput>;
 }
 
 export function TextField({ label, error, ...props }: TextFieldProps): ReactNode {
   const theme = useTheme();
+  useAnnouncement(error);
   const colors = {
     color: theme.text,
     backgroundColor: theme.card,

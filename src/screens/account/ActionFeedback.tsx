@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { spacing, useTheme } from '../../styles/theme';
 
 interface ActionFeedbackProps {
@@ -11,17 +12,21 @@ interface ActionFeedbackProps {
 
 export function ActionFeedback({ progressMessage, errorMessage }: ActionFeedbackProps): ReactNode {
   const theme = useTheme();
-  if (!progressMessage && !errorMessage) return null;
+  const message = errorMessage ?? progressMessage;
+  useAnnouncement(message);
+  if (!message) return null;
   const color = errorMessage ? theme.wrongText : theme.primaryText;
   return (
     <View role={errorMessage ? 'alert' : 'status'} style={styles.row}>
       {errorMessage ? (
         <Icon name="alert-circle" color={color} />
       ) : (
-        <ActivityIndicator color={color} aria-hidden />
+        <View aria-hidden>
+          <ActivityIndicator color={color} />
+        </View>
       )}
       <AppText variant="label" color={color} style={styles.message}>
-        {errorMessage ?? progressMessage}
+        {message}
       </AppText>
     </View>
   );

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import type { SignInProvider } from '../../services/signIn/types';
 import { deleteAccount, signIn, signOut } from '../../store/accountThunks';
 import { useAppDispatch } from '../../store/hooks';
@@ -20,11 +19,6 @@ export function useAccountActions(onDeleted: () => void): AccountActions {
   const [progressMessage, setProgressMessage] = useState<string | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
-  const showError = (message: string): void => {
-    setErrorMessage(message);
-    AccessibilityInfo.announceForAccessibility(message);
-  };
-
   const runAction = async (message: string, action: () => Promise<void>): Promise<void> => {
     if (progressMessage !== null) return;
     setErrorMessage(null);
@@ -38,14 +32,14 @@ export function useAccountActions(onDeleted: () => void): AccountActions {
     errorMessage,
     startSignIn: (provider) =>
       runAction('Signing in…', async () => {
-        if (!(await dispatch(signIn(provider)))) showError("Sign-in didn't finish");
+        if (!(await dispatch(signIn(provider)))) setErrorMessage("Sign-in didn't finish");
       }),
     startSignOut: () => runAction('Saving and signing out…', () => dispatch(signOut())),
     startDeletion: () =>
       runAction('Deleting your account…', async () => {
         const result = await dispatch(deleteAccount());
         if (result === 'deleted') onDeleted();
-        if (result === 'failed') showError('Connect to the internet to delete your account');
+        if (result === 'failed') setErrorMessage('Connect to the internet to delete your account');
       }),
   };
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, Switch } from 'react-native';
+import { Pressable, StyleSheet, Switch } from 'react-native';
 import type { IconName } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { palette } from '../../styles/theme';
@@ -23,10 +23,12 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
         {...rowProps}
         accessory={
           <Switch
-            aria-label={rowProps.title}
+            // The native Switch ignores aria-label.
+            accessibilityLabel={rowProps.title}
             value={value}
             trackColor={TRACK_COLORS}
             thumbColor={palette.white}
+            style={styles.switch}
             onValueChange={onChange}
           />
         }
@@ -34,3 +36,6 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
     </Pressable>
   );
 }
+
+// On iOS a Switch defaults to flex-start, which is the top of the row.
+const styles = StyleSheet.create({ switch: { alignSelf: 'center' } });

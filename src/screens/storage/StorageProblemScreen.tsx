@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Page } from '../../components/Page';
 import { Pet } from '../../components/pet/Pet';
+import { MAX_TITLE_FONT_SCALE } from '../../components/textScale';
 import type { UnreadableReason } from '../../services/storage/records';
 import { unreadableRecordsAcknowledged } from '../../store/familySlice';
 import { restoreFamily } from '../../store/familyThunks';
@@ -36,7 +37,7 @@ export function StorageProblemScreen({ reason }: { reason: UnreadableReason }): 
     <Page isCentered footer={footer}>
       <Card style={styles.card}>
         <Pet appearance={{ petId: 'fox' }} width={130} mood="thinking" />
-        <AppText variant="title" role="heading" isCentered>
+        <AppText variant="title" role="heading" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE} isCentered>
           Please ask a grown-up
         </AppText>
         <AppText isCentered>{EXPLANATIONS[reason]}</AppText>
