@@ -9,7 +9,7 @@ const MAX_TAUGHT_FACTOR = 10;
 
 export const gateLockSchema = v.object({
   failedCount: v.pipe(v.number(), v.integer(), v.minValue(0)),
-  /** Epoch milliseconds. */
+  /** Epoch milliseconds when stored. Every `now` below is on the same clock as this value. */
   lockedUntil: v.nullable(v.number()),
 });
 
@@ -52,6 +52,11 @@ export function refreshGateLock(lock: GateLock, now: number): GateLock {
   if (lock.lockedUntil <= now) return INITIAL_GATE_LOCK;
   const maxLockedUntil = now + LOCK_DURATION_MS;
   return lock.lockedUntil > maxLockedUntil ? { ...lock, lockedUntil: maxLockedUntil } : lock;
+}
+
+/** Moves `lock` to another clock, which reads `offsetMs` more than its current one. */
+export function shiftGateLock(lock: GateLock, offsetMs: number): GateLock {
+  return lock.lockedUntil === null ? lock : { ...lock, lockedUntil: lock.lockedUntil + offsetMs };
 }
 
 export function getLockedSeconds(lock: GateLock, now: number): number {

@@ -7,6 +7,8 @@ import { Card } from '../../components/Card';
 import { Page } from '../../components/Page';
 import { Picture } from '../../components/Picture';
 import { TextField } from '../../components/TextField';
+import { MAX_TITLE_FONT_SCALE } from '../../components/textScale';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { judgeGateInput, MAX_FAILED_COUNT, pickGateQuestion } from '../../engine/parentGate';
 import { createRandom } from '../../engine/random';
 import { formatCount } from '../../engine/words';
@@ -15,13 +17,15 @@ import { spacing } from '../../styles/theme';
 import { useGateLock } from './useGateLock';
 
 const TITLE = 'For grown-ups';
+const LOCK_MESSAGE = 'Locked after three wrong answers';
 
 function LockNotice({ seconds }: { seconds: number }): ReactNode {
+  useAnnouncement(LOCK_MESSAGE);
   return (
     <Card style={[styles.card, styles.notice]}>
       <Picture source={lockPicture} size={88} />
       <AppText variant="heading" role="alert" isCentered>
-        Locked after three wrong answers
+        {LOCK_MESSAGE}
       </AppText>
       <AppText role="timer" isCentered>{`Try again in ${formatCount(seconds, 'second')}.`}</AppText>
     </Card>
@@ -66,18 +70,15 @@ export function GateScreen({ onPass, onBack }: GateScreenProps): ReactNode {
   };
 
   return (
-    <Page
-      title={TITLE}
-      onBack={onBack}
-      isCentered
-      footer={<Button label="Continue" variant="accent" soundEffect={null} onPress={submitInput} />}
-    >
+    <Page title={TITLE} onBack={onBack} isCentered>
+      {/* The question, field and button come first, so that all three fit above a small phone's keyboard. */}
       <Card style={styles.card}>
-        <View style={styles.introduction}>
-          <Picture source={lockPicture} size={48} />
-          <AppText style={styles.introductionText}>Answer this to open progress and settings.</AppText>
-        </View>
-        <AppText variant="number" isCentered style={styles.question}>
+        <AppText
+          variant="number"
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          isCentered
+          style={styles.question}
+        >
           {`${question.left} × ${question.right} = ?`}
         </AppText>
         <TextField
@@ -90,7 +91,12 @@ export function GateScreen({ onPass, onBack }: GateScreenProps): ReactNode {
           onChangeText={setInput}
           onSubmitEditing={submitInput}
         />
+        <Button label="Continue" variant="accent" soundEffect={null} onPress={submitInput} />
       </Card>
+      <View style={styles.explanation}>
+        <Picture source={lockPicture} size={40} />
+        <AppText style={styles.explanationText}>The right answer opens progress and settings.</AppText>
+      </View>
     </Page>
   );
 }
@@ -98,7 +104,13 @@ export function GateScreen({ onPass, onBack }: GateScreenProps): ReactNode {
 const styles = StyleSheet.create({
   card: { width: '100%', maxWidth: 440, alignSelf: 'center' },
   notice: { alignItems: 'center', paddingVertical: 2 * spacing.medium },
-  introduction: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  introductionText: { flex: 1 },
+  explanation: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 12,
+    paddingHorizontal: spacing.medium,
+  },
+  explanationText: { flexShrink: 1 },
   question: { fontSize: 40, lineHeight: 56 },
 });
