@@ -1,4 +1,4 @@
-import { Fragment, useState, type ReactNode } from 'react';
+import { Fragment, useDeferredValue, useState, type ReactNode } from 'react';
 import { IconButton } from '../../components/IconButton';
 import { Page } from '../../components/Page';
 import type { SkillId } from '../../data/skills';
@@ -18,6 +18,11 @@ import { SlipsSection } from './SlipsSection';
 import { SummaryCard } from './SummaryCard';
 import { WeekChart } from './WeekChart';
 import { WeekTiles } from './WeekTiles';
+
+/** Mounts `children` in an interruptible render after the first frame. */
+function AfterFirstFrame({ children }: { children: ReactNode }): ReactNode {
+  return useDeferredValue(true, false) && children;
+}
 
 /** Reads only the bounded explorer record, so its cost does not grow with history. */
 export function DashboardScreen({ navigation }: GrownUpsScreenProps<'Dashboard'>): ReactNode {
@@ -50,12 +55,14 @@ export function DashboardScreen({ navigation }: GrownUpsScreenProps<'Dashboard'>
         <WeekTiles week={week} />
         <SlipsSection patterns={listSlipPatterns(explorer, today)} />
         <RecommendationsSection explorer={explorer} today={today} onOpenSkill={openSkill} />
-        <FocusAreasSection explorer={explorer} onOpenSkill={openSkill} />
-        <MasterySection explorer={explorer} onOpenSkillList={openSkillList} />
-        <PinnedSkillSection explorer={explorer} onOpenSkill={openSkill} onOpenSkillList={openSkillList} />
-        <WeekChart week={week} />
-        <SessionsSection sessions={explorer.recentSessions} today={today} />
-        <FactGridSection factResults={getSkillProgress(explorer, 'times-tables').factResults} />
+        <AfterFirstFrame>
+          <FocusAreasSection explorer={explorer} onOpenSkill={openSkill} />
+          <MasterySection explorer={explorer} onOpenSkillList={openSkillList} />
+          <PinnedSkillSection explorer={explorer} onOpenSkill={openSkill} onOpenSkillList={openSkillList} />
+          <WeekChart week={week} />
+          <SessionsSection sessions={explorer.recentSessions} today={today} />
+          <FactGridSection factResults={getSkillProgress(explorer, 'times-tables').factResults} />
+        </AfterFirstFrame>
       </Fragment>
     </Page>
   );

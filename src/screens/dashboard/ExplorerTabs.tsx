@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Pet } from '../../components/pet/Pet';
+import { useIsTextLarge } from '../../components/textScale';
 import { Touchable } from '../../components/Touchable';
 import type { Explorer } from '../../engine/model';
 import { radii, spacing, touchSizes, useTheme } from '../../styles/theme';
@@ -14,6 +15,7 @@ interface ExplorerTabsProps {
 
 export function ExplorerTabs({ explorers, selectedId, onSelect }: ExplorerTabsProps): ReactNode {
   const theme = useTheme();
+  const maxWidth = useIsTextLarge() ? '100%' : '44%';
   return (
     <View role="tablist" style={styles.tabs}>
       {explorers.map(({ profile: { id, nickname, petId } }) => {
@@ -28,7 +30,7 @@ export function ExplorerTabs({ explorers, selectedId, onSelect }: ExplorerTabsPr
             aria-selected={isSelected}
             label={nickname}
             soundEffect={null}
-            style={[styles.tab, colors]}
+            style={[styles.tab, colors, { maxWidth }]}
             onPress={() => onSelect(id)}
           >
             <Pet appearance={{ petId }} width={28} isStill />
@@ -45,7 +47,6 @@ export function ExplorerTabs({ explorers, selectedId, onSelect }: ExplorerTabsPr
 const styles = StyleSheet.create({
   tabs: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
   tab: {
-    maxWidth: '44%',
     minHeight: touchSizes.minimum,
     flexDirection: 'row',
     alignItems: 'center',

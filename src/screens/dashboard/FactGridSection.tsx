@@ -25,8 +25,9 @@ function getCellStyles(kind: CellKind, theme: Theme): { surface?: ViewStyle; tex
   }[kind];
 }
 
-function Cell({ kind, text }: { kind: CellKind; text?: string | number }): ReactNode {
-  const cellStyles = getCellStyles(kind, useTheme());
+// `theme` is a prop, because useTheme would subscribe each of the 124 cells to the colour scheme.
+function Cell({ kind, text, theme }: { kind: CellKind; text?: string | number; theme: Theme }): ReactNode {
+  const cellStyles = getCellStyles(kind, theme);
   return (
     <View style={[styles.cell, cellStyles.surface]}>
       <Text allowFontScaling={false} style={[styles.cellText, cellStyles.text]}>
@@ -37,6 +38,7 @@ function Cell({ kind, text }: { kind: CellKind; text?: string | number }): React
 }
 
 export function FactGridSection({ factResults }: { factResults: FactResults }): ReactNode {
+  const theme = useTheme();
   const rows = createFactGrid(factResults);
   const listFacts = (status: FactStatus): Fact[] => rows.flat().filter((fact) => fact.status === status);
   // No-break spaces keep each fact on one line.
@@ -47,7 +49,7 @@ export function FactGridSection({ factResults }: { factResults: FactResults }): 
         {LEGEND.map(({ status, label }) => (
           <View key={status} style={styles.legendEntry}>
             <View style={styles.swatch}>
-              <Cell kind={status} />
+              <Cell kind={status} theme={theme} />
             </View>
             <AppText variant="caption">{`${listFacts(status).length} ${label}`}</AppText>
           </View>
@@ -56,14 +58,14 @@ export function FactGridSection({ factResults }: { factResults: FactResults }): 
       <View accessible role="img" aria-label="Grid of the facts from 1 × 1 to 10 × 10" style={styles.grid}>
         <View style={styles.row}>
           {['×', ...FACT_FACTORS].map((text) => (
-            <Cell key={text} kind="header" text={text} />
+            <Cell key={text} kind="header" text={text} theme={theme} />
           ))}
         </View>
         {rows.map((facts, rowIndex) => (
           <View key={rowIndex} style={styles.row}>
-            <Cell kind="header" text={FACT_FACTORS[rowIndex]} />
+            <Cell kind="header" text={FACT_FACTORS[rowIndex]} theme={theme} />
             {facts.map(({ left, right, status }) => (
-              <Cell key={right} kind={status} text={left * right} />
+              <Cell key={right} kind={status} text={left * right} theme={theme} />
             ))}
           </View>
         ))}
