@@ -7,6 +7,8 @@ import { Page } from '../../components/Page';
 import { Pet } from '../../components/pet/Pet';
 import { Picture } from '../../components/Picture';
 import { Stars } from '../../components/Stars';
+import { MAX_TITLE_FONT_SCALE } from '../../components/textScale';
+import { useArtScale } from '../../components/useArtScale';
 import { SKILL_ICONS } from '../../data/skillIcons';
 import { GAME_TITLES, getSkill, MAX_LEVEL } from '../../data/skills';
 import { getPetAppearance } from '../../engine/explorer';
@@ -23,6 +25,7 @@ import { useGame } from './useGame';
 export function SkillLaunchScreen({ navigation, route }: RootScreenProps<'SkillLaunch'>): ReactNode {
   const { skillId } = route.params;
   const theme = useTheme();
+  const artScale = useArtScale();
   const today = useToday();
   const explorer = useFocusedExplorer();
   const game = useGame(GAME_TABLE[skillId]);
@@ -47,6 +50,7 @@ export function SkillLaunchScreen({ navigation, route }: RootScreenProps<'SkillL
         label="Show me"
         icon="eye"
         variant="neutral"
+        style={styles.lessonButton}
         onPress={() => navigation.navigate('Lesson', { skillId, level })}
       />
       <Button
@@ -62,13 +66,13 @@ export function SkillLaunchScreen({ navigation, route }: RootScreenProps<'SkillL
     <Page title={GAME_TITLES[skill.gameId]} onBack={navigation.goBack} footer={footer}>
       <View style={[styles.poster, { backgroundColor: theme.primaryTint }]}>
         {game && <Picture source={game.view.backdrop} contentFit="cover" style={StyleSheet.absoluteFill} />}
-        <View style={styles.iconCircle}>
-          <Picture source={SKILL_ICONS[skillId]} size={96} />
+        <View style={[styles.iconCircle, { padding: 18 * artScale }]}>
+          <Picture source={SKILL_ICONS[skillId]} size={96 * artScale} />
         </View>
-        <Pet appearance={getPetAppearance(explorer)} width={130} />
+        <Pet appearance={getPetAppearance(explorer)} width={130 * artScale} />
       </View>
       <Card style={styles.details}>
-        <AppText variant="title" role="heading" isCentered>
+        <AppText variant="title" role="heading" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE} isCentered>
           {skill.name}
         </AppText>
         <Stars count={countStars(progress)} size={38} />
@@ -91,12 +95,12 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   iconCircle: {
-    padding: 18,
     borderRadius: radii.pill,
     backgroundColor: palette.white,
     boxShadow: shadows.raised,
   },
   details: { alignItems: 'center' },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
-  playButton: { flexGrow: 1 },
+  lessonButton: { flexGrow: 1 },
+  playButton: { flexGrow: 4 },
 });

@@ -1,5 +1,5 @@
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
@@ -31,6 +31,7 @@ export function ExplorerForm({
 }: ExplorerFormProps): ReactNode {
   const theme = useTheme();
   const petWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) / 6.6;
+  const inputRef = useRef<TextInput>(null);
   const [input, setInput] = useState('');
   const [error, setError] = useState<string | null>(null);
   const [selectedPetId, setSelectedPetId] = useState<PetId>('kitty');
@@ -38,7 +39,12 @@ export function ExplorerForm({
 
   const submitForm = (): void => {
     const result = parseNickname(input);
-    if (!result.isValid) return setError(result.message);
+    if (!result.isValid) {
+      setError(result.message);
+      // Brings the field back into view when the child has scrolled down to the pets.
+      inputRef.current?.focus();
+      return;
+    }
     setIsSubmitted(true);
     onSubmit(result.nickname, selectedPetId);
   };
@@ -56,6 +62,7 @@ export function ExplorerForm({
   return (
     <Page title={title} onBack={onBack} footer={footer}>
       <TextField
+        ref={inputRef}
         label="Nickname"
         placeholder="Type a name"
         value={input}

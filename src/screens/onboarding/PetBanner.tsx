@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AnimatedView } from '../../components/AnimatedView';
 import { AppText } from '../../components/AppText';
 import { Pet } from '../../components/pet/Pet';
+import { useArtScale } from '../../components/useArtScale';
 import { PET_NAMES, type PetId } from '../../data/pets';
 import { palette, radii, spacing } from '../../styles/theme';
 
@@ -11,7 +12,7 @@ const SKY_COLORS = ['#5FD0F3', '#CFF5FB'] as const;
 
 /** Introduces the selected pet. */
 export function PetBanner({ petId }: { petId: PetId }): ReactNode {
-  const petWidth = useWindowDimensions().height > 740 ? 150 : 68;
+  const petWidth = (useWindowDimensions().height > 740 ? 150 : 68) * useArtScale();
   return (
     <LinearGradient colors={SKY_COLORS} style={styles.banner}>
       <View style={styles.hill} />

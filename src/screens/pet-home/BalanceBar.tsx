@@ -17,7 +17,7 @@ export function BalanceBar({ profile }: { profile: Profile }): ReactNode {
           role="heading"
           color={palette.ink}
           numberOfLines={1}
-          maxFontSizeMultiplier={1.2}
+          allowFontScaling={false}
         >
           {`${PET_NAMES[profile.petId]}’s Home`}
         </AppText>

@@ -6,7 +6,7 @@ import { AnimatedView } from '../../components/AnimatedView';
 import { Picture } from '../../components/Picture';
 import { getPetAppearance } from '../../engine/explorer';
 import type { Explorer } from '../../engine/model';
-import { radii } from '../../styles/theme';
+import { radii, useTheme } from '../../styles/theme';
 import { BalanceBar } from './BalanceBar';
 import { Furniture } from './Furniture';
 import { getRoomPicture } from './pictures';
@@ -33,6 +33,7 @@ interface RoomProps {
 }
 
 export function Room({ explorer, reaction, isNapping, onPetPress }: RoomProps): ReactNode {
+  const theme = useTheme();
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const { profile, ownership } = explorer;
@@ -59,6 +60,8 @@ export function Room({ explorer, reaction, isNapping, onPetPress }: RoomProps): 
         />
         {message !== undefined && <SpeechBubble key={message} message={message} scale={scale} />}
       </View>
+      {/* The status bar's text follows the theme, and a wallpaper can be light or dark in either theme. */}
+      <View style={[styles.statusBarScrim, { height: insets.top, backgroundColor: theme.page }]} />
       <BalanceBar profile={profile} />
     </View>
   );
@@ -74,5 +77,6 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radii.large,
     borderBottomRightRadius: radii.large,
   },
+  statusBarScrim: { position: 'absolute', top: 0, left: 0, right: 0, opacity: 0.7 },
   napOverlay: { backgroundColor: 'rgba(24, 20, 80, 0.55)', pointerEvents: 'none' },
 });

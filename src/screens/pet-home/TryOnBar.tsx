@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Picture } from '../../components/Picture';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import type { ShopItem } from '../../data/shop';
 import type { Explorer } from '../../engine/model';
 import { getShortfall } from '../../engine/shop';
@@ -14,6 +15,8 @@ import { ItemPicture } from './ItemPicture';
 import { Price } from './Price';
 
 const CONFIRMATION_MS = 2600;
+/** Keeps the bar as high as the tabs that it replaces, so that the grid does not move under a finger. */
+const MAX_BAR_FONT_SCALE = 1.3;
 
 interface TryOnBarProps {
   item: ShopItem;
@@ -39,16 +42,17 @@ function PurchaseConfirmation({ item, onClose }: Pick<TryOnBarProps, 'item' | 'o
 }
 
 export function TryOnBar({ item, explorer, onBuy, onClose }: TryOnBarProps): ReactNode {
+  useAnnouncement(`Trying on ${item.name}. The Buy button is above the shop.`);
   if (explorer.ownership[item.id]) return <PurchaseConfirmation item={item} onClose={onClose} />;
   const isAffordable = getShortfall(explorer.profile, item) === 0;
   return (
     <View style={styles.bar}>
       <IconButton label="Not now" icon="close" soundEffect="undo" onPress={onClose} />
       <View style={styles.summary}>
-        <AppText variant="label" numberOfLines={1}>
+        <AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {item.name}
         </AppText>
-        <Price item={item} />
+        <Price item={item} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} />
       </View>
       <Button
         label="Buy"

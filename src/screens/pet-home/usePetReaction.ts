@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { convertToSpeech } from '../../engine/words';
 import { useServices } from '../../services/ServicesContext';
 
@@ -26,7 +27,9 @@ export function usePetReaction(): [PetReaction | null, StartReaction] {
 
   const startReaction: StartReaction = (mood, message) => {
     setReaction((previous) => ({ sequenceNumber: (previous?.sequenceNumber ?? 0) + 1, mood, message }));
-    if (message) void speech.speakText(convertToSpeech(message));
+    if (!message) return;
+    if (speech.isAvailable()) void speech.speakText(convertToSpeech(message));
+    else AccessibilityInfo.announceForAccessibility(message);
   };
   return [reaction, startReaction];
 }

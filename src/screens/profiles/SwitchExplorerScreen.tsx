@@ -4,6 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Page } from '../../components/Page';
 import { Pet } from '../../components/pet/Pet';
+import { useIsTextLarge } from '../../components/textScale';
 import { Touchable } from '../../components/Touchable';
 import { useNarration } from '../../components/useNarration';
 import { PET_NAMES } from '../../data/pets';
@@ -20,6 +21,7 @@ export default function SwitchExplorerScreen({ navigation }: RootScreenProps<'Sw
   const explorers = useAppSelector(selectExplorers);
   const activeExplorer = useAppSelector(selectActiveExplorer);
   const petWidth = 0.3 * Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
+  const cardWidth = useIsTextLarge() ? '100%' : '47%';
   useNarration('Who is playing? Tap your pet.');
 
   const selectExplorer = (profileId: string): void => {
@@ -41,7 +43,7 @@ export default function SwitchExplorerScreen({ navigation }: RootScreenProps<'Sw
               key={id}
               label={`${nickname}, ${PET_NAMES[petId]}${isActive ? ', playing now' : ''}`}
               soundEffect="pop"
-              style={[styles.card, colors]}
+              style={[styles.card, colors, { width: cardWidth }]}
               onPress={() => selectExplorer(id)}
             >
               <View
@@ -70,7 +72,6 @@ export default function SwitchExplorerScreen({ navigation }: RootScreenProps<'Sw
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 12 },
   card: {
-    width: '47%',
     alignItems: 'center',
     gap: spacing.small,
     padding: spacing.small,

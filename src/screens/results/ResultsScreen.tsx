@@ -8,15 +8,17 @@ import { Confetti } from '../../components/Confetti';
 import { Page } from '../../components/Page';
 import { Pet } from '../../components/pet/Pet';
 import { Picture } from '../../components/Picture';
+import { MAX_TITLE_FONT_SCALE } from '../../components/textScale';
+import { useArtScale } from '../../components/useArtScale';
 import { useNarration } from '../../components/useNarration';
 import type { Session } from '../../engine/model';
 import { ROUND_ITEM_COUNT } from '../../engine/sessions';
 import { convertToSpeech } from '../../engine/words';
 import { useServices } from '../../services/ServicesContext';
-import { usePetAppearance } from '../../store/hooks';
 import { palette, useTheme } from '../../styles/theme';
 import { LevelMeter } from '../game/LevelMeter';
 import type { RootScreenProps } from '../routes';
+import { CheeringPet } from './CheeringPet';
 import { listHighlights, type Highlight } from './highlights';
 import { RewardStrip } from './RewardStrip';
 
@@ -46,7 +48,7 @@ export function ResultsScreen({ navigation, route }: RootScreenProps<'Results'>)
   const { session, skillId } = summary;
   const { sound } = useServices();
   const theme = useTheme();
-  const pet = usePetAppearance();
+  const artScale = useArtScale();
   const highlights = listHighlights(summary);
   const petWidth = useWindowDimensions().height > 740 && highlights.length < 3 ? 150 : 84;
   const isCelebrating = session.gemsEarned > 0 || highlights.some(({ isCelebration }) => isCelebration);
@@ -75,7 +77,7 @@ export function ResultsScreen({ navigation, route }: RootScreenProps<'Results'>)
         label="Map"
         icon="map"
         variant="accent"
-        style={styles.button}
+        style={styles.mainButton}
         onPress={() => navigation.popTo('Tabs', { screen: 'Map' })}
       />
     </View>
@@ -84,13 +86,14 @@ export function ResultsScreen({ navigation, route }: RootScreenProps<'Results'>)
     <>
       <Page isCentered footer={footer}>
         <Card style={styles.scoreCard}>
-          <Pet appearance={pet} width={petWidth} mood="cheering" />
-          <AppText variant="title" role="heading" isCentered>
+          <CheeringPet width={petWidth * artScale} />
+          <AppText variant="title" role="heading" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE} isCentered>
             {getHeadline(session)}
           </AppText>
           <View accessible role="img" aria-label={score}>
             <AppText
               variant="number"
+              maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
               color={theme.primaryText}
               style={styles.score}
             >{`${session.correctCount} / ${session.itemCount}`}</AppText>
@@ -117,4 +120,5 @@ const styles = StyleSheet.create({
   celebration: { borderWidth: 2, borderBottomWidth: 4, borderColor: palette.gold },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   button: { flexGrow: 1 },
+  mainButton: { flexGrow: 4 },
 });

@@ -8,6 +8,17 @@ import { palette, radii, spacing } from '../../styles/theme';
 
 const COUNT_UP_INTERVAL_MS = 90;
 
+function Reward({ picture, text }: { picture: number; text: string }): ReactNode {
+  return (
+    <View style={styles.reward}>
+      <Picture source={picture} size={34} />
+      <AppText variant="heading" color={palette.ink}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
 export function RewardStrip({ coins, gems }: { coins: number; gems: number }): ReactNode {
   const [shownCoins, setShownCoins] = useState(0);
   useEffect(() => {
@@ -23,14 +34,8 @@ export function RewardStrip({ coins, gems }: { coins: number; gems: number }): R
       aria-label={`You earned ${formatCount(coins, 'coin')} and ${formatCount(gems, 'gem')}`}
       style={styles.strip}
     >
-      <Picture source={coin} size={34} />
-      <AppText variant="heading" color={palette.ink} style={styles.coins}>
-        {formatCount(shownCoins, 'coin')}
-      </AppText>
-      <Picture source={gem} size={34} />
-      <AppText variant="heading" color={palette.ink}>
-        {formatCount(gems, 'gem')}
-      </AppText>
+      <Reward picture={coin} text={formatCount(shownCoins, 'coin')} />
+      <Reward picture={gem} text={formatCount(gems, 'gem')} />
     </View>
   );
 }
@@ -42,10 +47,10 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 6,
+    columnGap: spacing.large,
     padding: 10,
     borderRadius: radii.medium,
     backgroundColor: palette.cream,
   },
-  coins: { marginRight: spacing.medium },
+  reward: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

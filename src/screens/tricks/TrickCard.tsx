@@ -5,9 +5,12 @@ import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { Picture } from '../../components/Picture';
 import { Touchable } from '../../components/Touchable';
+import { useArtScale } from '../../components/useArtScale';
 import { TRICK_TITLES, type TrickId } from '../../data/tricks';
 import { palette, radii, shadows, spacing, useTheme } from '../../styles/theme';
 import { TRICK_CARDS } from './trickCards';
+
+const ART_HEIGHT = 96;
 
 interface TrickCardProps {
   trickId: TrickId;
@@ -25,6 +28,8 @@ export function TrickCard({
   onOpenPractice,
 }: TrickCardProps): ReactNode {
   const theme = useTheme();
+  const artScale = useArtScale();
+  const artHeight = ART_HEIGHT * artScale;
   const { hue, tint, picture, symbol, tagline } = TRICK_CARDS[trickId];
   const title = TRICK_TITLES[trickId];
   return (
@@ -34,9 +39,14 @@ export function TrickCard({
         style={[styles.card, { backgroundColor: theme.card, borderColor: hue }]}
         onPress={onOpenLesson}
       >
-        <View style={[styles.art, { backgroundColor: tint }]}>
-          <Picture source={picture} size={64} />
-          <AppText variant="number" color={palette.ink} allowFontScaling={false}>
+        <View style={[styles.art, { height: artHeight, backgroundColor: tint }]}>
+          <Picture source={picture} size={64 * artScale} />
+          <AppText
+            variant="number"
+            color={palette.ink}
+            allowFontScaling={false}
+            style={{ fontSize: 32 * artScale, lineHeight: 42 * artScale }}
+          >
             {symbol}
           </AppText>
         </View>
@@ -50,7 +60,7 @@ export function TrickCard({
           label={`Practice ${title}`}
           icon="play"
           variant="accent"
-          style={styles.practiceButton}
+          style={[styles.practiceButton, { top: artHeight - 32 }]}
           onPress={onOpenPractice}
         />
       )}
@@ -62,7 +72,6 @@ const styles = StyleSheet.create({
   cell: { flexBasis: '40%', flexGrow: 1 },
   card: { flexGrow: 1, borderRadius: radii.medium, borderBottomWidth: 4, boxShadow: shadows.soft },
   art: {
-    height: 96,
     paddingBottom: spacing.small,
     flexDirection: 'row',
     alignItems: 'center',
@@ -72,5 +81,5 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.medium,
   },
   text: { paddingHorizontal: 12, paddingTop: 12, paddingBottom: spacing.small },
-  practiceButton: { position: 'absolute', top: 64, right: 4 },
+  practiceButton: { position: 'absolute', right: 4 },
 });

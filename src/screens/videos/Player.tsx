@@ -80,7 +80,8 @@ export function Player({ source, onFailure }: PlayerProps): ReactNode {
         />
         {isBuffering && (
           <ActivityIndicator
-            aria-label="Loading"
+            accessible
+            accessibilityLabel="Loading"
             size="large"
             color={palette.white}
             style={StyleSheet.absoluteFill}

@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Page } from '../../components/Page';
 import { Pet } from '../../components/pet/Pet';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useServices } from '../../services/ServicesContext';
 import { usePetAppearance } from '../../store/hooks';
 import { spacing } from '../../styles/theme';
@@ -19,6 +20,7 @@ export default function VideoPlayerScreen({ navigation, route }: RootScreenProps
   const pet = usePetAppearance();
   const isOnline = useIsOnline();
   const [hasFailed, setHasFailed] = useState(false);
+  useAnnouncement(hasFailed ? 'The video stopped. You can try again.' : null);
   const video = usePlaylists()
     .flatMap(({ videos }) => videos)
     .find(({ id }) => id === route.params.videoId);

@@ -9,23 +9,31 @@ import type { Video } from '../../engine/playlists';
 import { palette, radii, spacing, useTheme } from '../../styles/theme';
 import { formatDuration } from './formatDuration';
 
-interface VideoTileProps {
+export interface VideoTileProps {
   video: Video;
   art: number;
+  width: number;
   isOnline: boolean;
   /** False for guests, whose app contacts nobody until a video is tapped. */
   canLoadThumbnail: boolean;
   onPress(): void;
 }
 
-export function VideoTile({ video, art, isOnline, canLoadThumbnail, onPress }: VideoTileProps): ReactNode {
+export function VideoTile({
+  video,
+  art,
+  width,
+  isOnline,
+  canLoadThumbnail,
+  onPress,
+}: VideoTileProps): ReactNode {
   const theme = useTheme();
   const { title, thumbUrl, durationSec, publisher } = video;
   return (
     <Touchable
       label={title}
       disabled={!isOnline}
-      style={[styles.tile, { backgroundColor: theme.card, borderColor: theme.border }]}
+      style={[styles.tile, { width, backgroundColor: theme.card, borderColor: theme.border }]}
       onPress={onPress}
     >
       <View style={[styles.thumbnail, !isOnline && styles.faded]}>
@@ -33,26 +41,37 @@ export function VideoTile({ video, art, isOnline, canLoadThumbnail, onPress }: V
         {canLoadThumbnail && thumbUrl !== null && (
           <Image accessibilityLabel="" source={thumbUrl} style={StyleSheet.absoluteFill} />
         )}
+        {durationSec !== null && (
+          <View style={styles.durationBadge}>
+            <AppText variant="caption" color={palette.white}>
+              {formatDuration(durationSec)}
+            </AppText>
+          </View>
+        )}
         <View style={styles.playBadge}>
           <Icon name={isOnline ? 'play' : 'cloud-offline'} color={palette.ink} size={20} />
         </View>
       </View>
       <View style={styles.text}>
-        <AppText variant="label" numberOfLines={2}>
-          {title}
-        </AppText>
-        <AppText variant="caption" numberOfLines={1}>
-          {durationSec === null ? publisher : `${formatDuration(durationSec)} • ${publisher}`}
-        </AppText>
+        <AppText variant="label">{title}</AppText>
+        <AppText variant="caption">{publisher}</AppText>
       </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { width: 152, borderRadius: radii.medium, borderBottomWidth: 4, overflow: 'hidden' },
-  thumbnail: { height: 96, alignItems: 'flex-end', justifyContent: 'flex-end' },
+  tile: { borderRadius: radii.medium, borderBottomWidth: 4, overflow: 'hidden' },
+  thumbnail: { aspectRatio: 1.6, alignItems: 'flex-end', justifyContent: 'flex-end' },
   faded: { opacity: 0.5 },
+  durationBadge: {
+    position: 'absolute',
+    top: 6,
+    right: 6,
+    paddingHorizontal: 6,
+    borderRadius: radii.small,
+    backgroundColor: palette.ink,
+  },
   playBadge: {
     width: 36,
     height: 36,
