@@ -3,13 +3,7 @@ import { openAccount, openAccountAtFirstLaunch } from '../browser/support/accoun
 import { expect, getButton, openScenario, openWithChildren, test } from '../browser/support/fixtures';
 import { enterAirplaneMode } from '../browser/support/network';
 import { createContactSheet, VIEWPORTS } from './contactSheet';
-
-function storeSampleAccount() {
-  const key = Object.keys(localStorage).find((candidate) => candidate.startsWith('numberpaw/device/'));
-  const record = JSON.parse(localStorage[key]);
-  record.data.account = { userId: 'alex', providerId: 'google.com', email: 'alex@example.com' };
-  localStorage[key] = JSON.stringify(record);
-}
+import { storeSampleAccount } from './sampleAccount';
 
 for (const [sizeName, viewport] of Object.entries(VIEWPORTS)) {
   for (const colorScheme of ['light', 'dark'] as const) {
@@ -25,7 +19,6 @@ for (const [sizeName, viewport] of Object.entries(VIEWPORTS)) {
       await expect(getButton(page, 'Sign in with Apple')).toBeVisible();
       await addScreenshot('guest');
 
-      // Offline, the signed-in screen needs no emulator.
       await openWithChildren(
         page,
         new SimulatedChild('Mo', 'fox', 1),

@@ -41,6 +41,7 @@ for (const [sizeName, viewport] of Object.entries(VIEWPORTS)) {
       await addScreenshot('results');
       await openScenario(page, 'one-month');
       await expect(page.getByRole('heading', { name: /^Geometry/ })).toBeAttached();
+      await page.waitForLoadState('networkidle');
       await addScreenshot('map-one-month');
       await writeSheets();
     });
