@@ -6,7 +6,9 @@ import { getCenter, type Frame, type Point } from '../kit/geometry';
 import { GuideHand } from '../kit/GuideHand';
 import { getDistance } from '../kit/polygon';
 import { SceneButton } from '../kit/SceneButton';
+import { useSceneLayout } from '../kit/Stage';
 import { useSoundEffect } from '../kit/useSoundEffect';
+import { getSiteY } from './layout';
 import { EMPTY_MOVE, MAX_ROPED_COUNT, type AreaMove } from './model';
 
 const MIN_SWIPE_LENGTH = 30;
@@ -18,21 +20,16 @@ const ROPE_BUTTONS = [
 interface RopeControlsProps {
   label: string;
   floorFrame: Frame;
-  buttonsY: number;
   move: AreaMove;
   onChange(move: AreaMove): void;
 }
 
 /** A swipe over the pool, or a button, adds a rope. The ropes space themselves evenly. */
-export function RopeControls({ label, floorFrame, buttonsY, move, onChange }: RopeControlsProps): ReactNode {
+export function RopeControls({ label, floorFrame, move, onChange }: RopeControlsProps): ReactNode {
   const playEffect = useSoundEffect();
   const center = getCenter(floorFrame);
-  const getButtonFrame = (index: number): Frame => ({
-    x: 8 + index * 66,
-    y: buttonsY,
-    width: 62,
-    height: 48,
-  });
+  const siteY = getSiteY(useSceneLayout().sceneHeight);
+  const getButtonFrame = (index: number): Frame => ({ x: 304, y: siteY + index * 66, width: 52, height: 60 });
   const addRope = (countName: 'rowCount' | 'columnCount'): void => {
     playEffect('whoosh');
     onChange({ ...move, [countName]: Math.min(MAX_ROPED_COUNT, move[countName] + 1) });

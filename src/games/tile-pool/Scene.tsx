@@ -1,44 +1,48 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { backdrop } from '../../assets/art/tile-pool';
 import { formatCount } from '../../engine/words';
-import { AnswerSign } from '../kit/AnswerSign';
 import { Box } from '../kit/Box';
-import { Burst } from '../kit/Burst';
 import { SceneButton } from '../kit/SceneButton';
 import { SceneKeypad } from '../kit/SceneKeypad';
 import { useSceneLayout } from '../kit/Stage';
 import { useDelayedSoundEffect } from '../kit/useDelayedSoundEffect';
 import type { GameView, SceneProps } from '../types';
-import { Floor, WATER_DELAY_MS } from './Floor';
-import { findSwimPoint, getFloorLayout, getSiteFrame, type FloorLayout } from './layout';
+import { DeliveredRows, UnservedCells } from './DeliveredRows';
+import { describeMismatch, planDelivery } from './delivery';
+import { Diver } from './Diver';
+import { Basin, LaidTiles, Ropes, RowTotals, SideLengths } from './Floor';
+import { findSwimPoint, getFloorLayout, type FloorLayout } from './layout';
 import {
-  countSpareTiles,
   describeRows,
   EMPTY_MOVE,
+  getLengthUnit,
   listCells,
+  listLaidTiles,
   type AreaData,
   type AreaMove,
-  type Marking,
 } from './model';
-import { SideLengths, SpareTiles, Swimmers, SwimmingPet } from './Poolside';
 import { RopeControls } from './RopeControls';
 import { TileSweeper } from './TileSweeper';
+import { PLAY_OUT_MS, ROW_FLIGHT_MS } from './timeline';
+import { Truck } from './Truck';
+import { Elephant, Water } from './Water';
+import { WaterSlide } from './WaterSlide';
 
 type Props = SceneProps<AreaData, AreaMove>;
 
-const UNIT_SYMBOLS: Partial<Record<Marking, string>> = { meters: 'm', feet: 'ft' };
-/** From the top of the answer sign to the bottom of the scene. */
-const SIGN_OFFSET = 190;
+const SIGN_UNITS = { cover: 'duck', partition: 'square', order: 'tile', design: 'square unit' };
+const SINGULAR_LENGTH_UNITS = { meters: 'meter', feet: 'foot' };
 
-function formatSignText({ item: { data }, move, phase }: Props): string {
-  if (data.task === 'design') {
-    const isCountHidden = phase === 'presenting' || phase === 'asking';
-    return isCountHidden ? '? square units' : formatCount(move.tiles.length, 'square unit');
-  }
-  const count = move.digits || '?';
-  if (data.task === 'order' && UNIT_SYMBOLS[data.marking])
-    return `${count} square ${UNIT_SYMBOLS[data.marking]}`;
-  return `${count} ${data.task === 'partition' ? 'square' : 'tile'}${count === '1' ? '' : 's'}`;
+/** A design's tile count stays hidden until it is committed, so that the child does the counting. */
+function formatSignCount({ item: { data }, move, phase }: Props): string {
+  if (data.task !== 'design') return move.digits || '?';
+  return phase === 'presenting' || phase === 'asking' ? '?' : String(move.tiles.length);
+}
+
+function formatSignUnit(data: AreaData, isSingular: boolean): string {
+  const lengthUnit = getLengthUnit(data);
+  if (lengthUnit) return `square ${isSingular ? SINGULAR_LENGTH_UNITS[lengthUnit] : lengthUnit}`;
+  return `${SIGN_UNITS[data.task]}${isSingular ? '' : 's'}`;
 }
 
 function FloorControls({
@@ -47,7 +51,6 @@ function FloorControls({
   onChange,
   layout,
 }: Props & { layout: FloorLayout }): ReactNode {
-  const { sceneHeight } = useSceneLayout();
   const label = `Floor with room for ${describeRows(data.rowLengths)}`;
   if (data.task === 'order') return <Box frame={layout} label={label} />;
   if (data.task === 'partition') {
@@ -56,7 +59,6 @@ function FloorControls({
       <RopeControls
         label={`${label}. Ropes make ${ropes}`}
         floorFrame={layout}
-        buttonsY={sceneHeight - SIGN_OFFSET}
         move={move}
         onChange={onChange}
       />
@@ -108,37 +110,45 @@ function AnswerControls({ item, move, onChange, onCommit }: Props): ReactNode {
 }
 
 function Scene(props: Props): ReactNode {
-  const { item, move, phase, focus, solvedCount } = props;
+  const { item, itemIndex, move, phase, focus, solvedCount } = props;
   const { data } = item;
-  const { sceneHeight } = useSceneLayout();
-  useDelayedSoundEffect(phase === 'right' ? 'splash' : null, WATER_DELAY_MS);
-  const site = getSiteFrame(sceneHeight);
-  const layout = getFloorLayout(sceneHeight, data.rowLengths);
-  const swimPoint = findSwimPoint(
-    layout,
-    data.task === 'design' && phase === 'right' ? move.tiles : listCells(data.rowLengths),
-  );
-  const unit = data.task === 'order' ? UNIT_SYMBOLS[data.marking] : undefined;
-  const signX = data.task === 'partition' ? 206 : 8;
+  const layout = getFloorLayout(useSceneLayout().sceneHeight, data);
+  const laidTiles = listLaidTiles(data, move);
+  const delivery = planDelivery(data, move);
+  const isRight = phase === 'right';
+  const isJudged = isRight || phase === 'wrong';
+  const signCount = formatSignCount(props);
+  useDelayedSoundEffect(isJudged ? 'clink' : null, ROW_FLIGHT_MS);
   return (
     <>
-      <Swimmers site={site} solvedCount={solvedCount} />
-      <Floor item={item} move={move} phase={phase} focus={focus} layout={layout} />
-      {unit !== undefined && <SideLengths floor={layout} rowLengths={data.rowLengths} unit={unit} />}
-      <SwimmingPet site={site} swimPoint={phase === 'right' ? swimPoint : null} />
-      {data.task === 'order' && phase === 'wrong' && (
-        <SpareTiles site={site} count={countSpareTiles(data, move)} />
-      )}
+      <WaterSlide solvedCount={solvedCount} />
+      <Fragment key={itemIndex}>
+        <Basin data={data} layout={layout} hasGrid={data.task === 'design' || item.hasSupport} />
+        <LaidTiles
+          tiles={laidTiles}
+          layout={layout}
+          partRowLengths={focus === 'parts' ? data.rowLengths : undefined}
+        />
+        {isJudged && delivery.cargo === 'tiles' && <DeliveredRows delivery={delivery} layout={layout} />}
+        {isRight && <Water cells={delivery.cells} layout={layout} />}
+        {isJudged && delivery.cargo === 'ducks' && <DeliveredRows delivery={delivery} layout={layout} />}
+        {phase === 'wrong' && <UnservedCells delivery={delivery} layout={layout} />}
+        {data.task === 'partition' && <Ropes move={move} layout={layout} />}
+        {focus === 'row-totals' && <RowTotals tiles={move.tiles} layout={layout} />}
+        <SideLengths data={data} layout={layout} />
+        <Elephant cells={delivery.cells} layout={layout} />
+        <Diver swimPoint={isRight ? findSwimPoint(layout, delivery.cells) : null} />
+        <Truck
+          delivery={delivery}
+          countText={signCount}
+          unitText={formatSignUnit(data, signCount === '1')}
+          mismatchText={describeMismatch(data, delivery)}
+        />
+      </Fragment>
       <FloorControls {...props} layout={layout} />
-      <AnswerSign
-        frame={{ x: signX, y: sceneHeight - SIGN_OFFSET, width: 352 - signX, height: 48 }}
-        text={formatSignText(props)}
-        fontSize={data.task === 'partition' ? 20 : 26}
-      />
       <AnswerControls {...props} />
-      <Burst center={swimPoint} size={220} isActive={phase === 'right'} delayMs={WATER_DELAY_MS} />
     </>
   );
 }
 
-export const view: GameView<AreaData, AreaMove> = { Scene, backdrop, playOutMs: 1700 };
+export const view: GameView<AreaData, AreaMove> = { Scene, backdrop, playOutMs: PLAY_OUT_MS };

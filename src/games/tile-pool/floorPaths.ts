@@ -14,20 +14,13 @@ export function formatSquaresPath(cells: Point[], tileSize: number, inset: numbe
     .join('');
 }
 
-export function formatGlintsPath(cells: Point[], tileSize: number): string {
-  const length = tileSize * 0.2;
-  return cells
-    .map(({ x, y }) => `M${(x + 0.18) * tileSize} ${(y + 0.38) * tileSize}q0 ${-length} ${length} ${-length}`)
-    .join('');
-}
-
 export function formatWavesPath(cells: Point[], tileSize: number): string {
   const step = tileSize * 0.15;
   return cells
     .filter(({ x, y }) => (x + y) % 2 === 0)
     .map(
       ({ x, y }) =>
-        `M${(x + 0.2) * tileSize} ${(y + 0.6) * tileSize}q${step} ${-step} ${2 * step} 0t${2 * step} 0`,
+        `M${(x + 0.2) * tileSize} ${(y + 0.82) * tileSize}q${step} ${-step} ${2 * step} 0t${2 * step} 0`,
     )
     .join('');
 }

@@ -61,12 +61,12 @@ export function createCoverItem(request: ItemRequest, outline: 'rectangle' | 'l-
   const rowLengths = outline === 'rectangle' ? pickRectangle(request, 3, 5) : pickLShape(request, 3, 5);
   const area = sumValues(rowLengths);
   return {
-    text: 'Cover the floor with tiles.\nHow many does it take?',
+    text: 'Cover the floor with tiles.\nOrder a duck for each tile.',
     summary: `Cover a floor with ${describeRows(rowLengths)}, and count the tiles.`,
     hint: 'Count along each row, like reading a book. Count every tile just once.',
     steps: createRowSteps(
       rowLengths,
-      `${area} tiles cover it with no gaps. Its area is ${area} square units.`,
+      `${area} tiles cover it, so order ${area} ducks. Its area is ${area} square units.`,
     ),
     answer: String(area),
     data: { task: 'cover', rowLengths },
@@ -131,7 +131,7 @@ export function createSideLengthsItem(request: ItemRequest): AreaContent {
   const columnCount = getColumnCount(rowLengths);
   const area = sumValues(rowLengths);
   return {
-    text: `The pool is ${rowCount} ${unit} by ${columnCount} ${unit}. What is its area in square ${unit}?`,
+    text: `The pool is ${rowCount} ${unit} by ${columnCount} ${unit}.\nWhat is its area?`,
     hint: `Each tile is 1 square ${singularUnit}. One side tells how many rows. The other tells how many in a row.`,
     steps: createRowSteps(
       rowLengths,

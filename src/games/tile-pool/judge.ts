@@ -52,7 +52,11 @@ export function judgeMove(data: AreaData, move: AreaMove): Verdict {
     return { outcome: 'incomplete', prompt: 'Sweep tiles over the whole floor first. Leave no gaps!' };
   if (task === 'partition' && rowCount * columnCount === 1)
     return { outcome: 'incomplete', prompt: 'Swipe across and down the pool to add ropes first.' };
-  if (digits === '') return { outcome: 'incomplete', prompt: 'How many in all? Tap the number.' };
+  if (digits === '')
+    return {
+      outcome: 'incomplete',
+      prompt: `How many ${task === 'partition' ? 'squares' : 'tiles'} in all? Tap the number.`,
+    };
   if (task === 'partition' && (rowCount !== rowLengths.length || columnCount !== getColumnCount(rowLengths)))
     return {
       outcome: 'wrong',

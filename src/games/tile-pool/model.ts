@@ -1,4 +1,4 @@
-import { createRange, sumValues } from '../../engine/arrays';
+import { createRange } from '../../engine/arrays';
 import { formatCount } from '../../engine/words';
 import type { Point } from '../kit/geometry';
 import { isSamePoint } from '../kit/polygon';
@@ -46,18 +46,20 @@ export function createRectangle(rowCount: number, columnCount: number): number[]
   return createRange(rowCount).map(() => columnCount);
 }
 
-/** The tiles on the floor. Once an order is delivered, they are as many of the ordered tiles as fit. */
-export function listLaidTiles(data: AreaData, move: AreaMove, isDelivered: boolean): Point[] {
+/** Returns the unit in which the floor's sides are labelled, if they are. */
+export function getLengthUnit(data: AreaData): 'meters' | 'feet' | null {
+  return data.task === 'order' && (data.marking === 'meters' || data.marking === 'feet')
+    ? data.marking
+    : null;
+}
+
+/** The tiles that are on the floor before any delivery: those given, and those of `move`. */
+export function listLaidTiles(data: AreaData, move: AreaMove): Point[] {
   const cells = listCells(data.rowLengths);
   if (data.task === 'partition') return move.tiles.length > 0 ? move.tiles : cells.slice(0, 1);
   if (data.task !== 'order') return move.tiles;
-  if (isDelivered) return cells.slice(0, Number(move.digits));
   const isMarked = ({ x, y }: Point): boolean => data.marking === 'first-tiles' && (x === 0 || y === 0);
   return cells.filter((cell) => isMarked(cell) || includesCell(move.tiles, cell));
-}
-
-export function countSpareTiles({ rowLengths }: AreaData, { digits }: AreaMove): number {
-  return Math.max(0, Number(digits) - sumValues(rowLengths));
 }
 
 /** Returns "2 rows of 5, then 1 row of 3". */
