@@ -12,3 +12,11 @@ test('Potion Pour: a hold keeps pouring until the finger lifts', async ({ page }
 
   expect(await readJugs(driver)).toEqual([{ step: 1, amount: 3 }]);
 });
+
+test('Potion Pour: a bottle can be dragged onto the rack', async ({ page }) => {
+  const driver = await openQuestion(page, 'capacity', 2, /bottles/);
+
+  await driver.dragElement('Bottle for 5 liters', /^Bottles/);
+
+  await expect(page.getByLabel('Bottles, in liters: 5')).toBeVisible();
+});

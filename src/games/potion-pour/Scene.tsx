@@ -8,40 +8,70 @@ import { SceneButton } from '../kit/SceneButton';
 import { SceneKeypad } from '../kit/SceneKeypad';
 import { useSceneLayout } from '../kit/Stage';
 import type { GameView, SceneProps } from '../types';
+import { BottleControls } from './BottleControls';
 import { Cauldron } from './Cauldron';
-import { getCauldronFrame } from './layout';
+import { getCauldronFrame, getRackFrame } from './layout';
 import { getAnswerValue, type CapacityData, type CapacityMove } from './model';
 import { POTION_COLORS } from './potionColors';
 import { PotionShelf } from './PotionShelf';
 import { Workbench } from './Workbench';
 
-function Scene({
-  item,
-  itemIndex,
-  move,
-  phase,
-  focus,
-  solvedCount,
-  onChange,
-  onCommit,
-}: SceneProps<CapacityData, CapacityMove>): ReactNode {
+type Props = SceneProps<CapacityData, CapacityMove>;
+
+function AnswerControls({ item, move, onChange, onCommit }: Props): ReactNode {
+  const { sceneHeight } = useSceneLayout();
+  if (item.data.task === 'bottle') {
+    return (
+      <BottleControls
+        bottleSizes={move.bottleSizes}
+        onChange={(bottleSizes) => onChange({ ...move, bottleSizes })}
+        onCommit={() => onCommit(move)}
+      />
+    );
+  }
+  if (item.data.task === 'count') {
+    return (
+      <SceneKeypad
+        value={move.digits}
+        maxLength={2}
+        onChange={(digits) => onChange({ ...move, digits })}
+        onSubmit={() => onCommit(move)}
+      />
+    );
+  }
+  return (
+    <SceneButton
+      label="Brew!"
+      icon="checkmark-sharp"
+      soundEffect={null}
+      frame={{ x: 90, y: sceneHeight - 70, width: 180, height: 64 }}
+      onPress={() => onCommit(move)}
+    />
+  );
+}
+
+function Scene(props: Props): ReactNode {
+  const { item, itemIndex, move, phase, focus, solvedCount, onChange } = props;
   const { sceneHeight } = useSceneLayout();
   const { task, target, cauldronAmount } = item.data;
   const cauldronFrame = getCauldronFrame(sceneHeight);
   const cauldronMouth = { x: getCenter(cauldronFrame).x, y: cauldronFrame.y };
   const isRight = phase === 'right';
-  const hasKeypad = task === 'read' || task === 'count';
+  const isBottling = task === 'bottle';
+  const potionOrigin = isBottling ? getCenter(getRackFrame(sceneHeight)) : cauldronMouth;
+  // The sign would let a child pour to a number without reading the scale, so there it waits for the commit.
+  const showsAnswer = isBottling || task === 'count' || isRight || phase === 'wrong';
   const answerValue = getAnswerValue(item.data, move);
   const failure = (answerValue ?? 0) > target ? 'too-much' : 'too-little';
   const potionIndex = isRight ? solvedCount - 1 : solvedCount;
 
   return (
     <>
-      <PotionShelf solvedCount={solvedCount} origin={cauldronMouth} />
+      <PotionShelf solvedCount={solvedCount} origin={potionOrigin} />
       <Cauldron
         frame={cauldronFrame}
         amount={cauldronAmount && cauldronAmount + (isRight ? target : 0)}
-        failure={phase === 'wrong' ? failure : null}
+        failure={phase === 'wrong' && !isBottling ? failure : null}
       />
       <Workbench
         key={itemIndex}
@@ -52,29 +82,14 @@ function Scene({
         color={getElement(POTION_COLORS, potionIndex % POTION_COLORS.length)}
         onChange={onChange}
       />
-      {(hasKeypad || isRight || phase === 'wrong') && (
+      {showsAnswer && (
         <AnswerSign
           frame={{ x: 262, y: cauldronFrame.y - 148, width: 94, height: 54 }}
           text={String(answerValue ?? '')}
         />
       )}
-      {hasKeypad ? (
-        <SceneKeypad
-          value={move.digits}
-          maxLength={3}
-          onChange={(digits) => onChange({ ...move, digits })}
-          onSubmit={() => onCommit(move)}
-        />
-      ) : (
-        <SceneButton
-          label="Brew!"
-          icon="checkmark-sharp"
-          soundEffect={null}
-          frame={{ x: 90, y: sceneHeight - 70, width: 180, height: 64 }}
-          onPress={() => onCommit(move)}
-        />
-      )}
-      <Burst center={cauldronMouth} isActive={isRight} delayMs={600} />
+      <AnswerControls {...props} />
+      <Burst center={potionOrigin} isActive={isRight} delayMs={600} />
     </>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 import { bubbles } from '../../assets/art/potion-pour';
 import { AnimatedView } from '../../components/AnimatedView';
 import { Picture } from '../../components/Picture';
@@ -8,18 +8,17 @@ import { formatCount } from '../../engine/words';
 import { palette } from '../../styles/theme';
 import { Box } from '../kit/Box';
 import type { Frame } from '../kit/geometry';
-import { useSceneState } from '../kit/SceneContext';
+import { SceneSvg } from '../kit/SceneSvg';
 import { SceneText } from '../kit/SceneText';
 import { Tween } from '../kit/Tween';
-import { getLevelOffset, listMarkAmounts } from './layout';
+import { DRAIN_DELAY_MS, DRAIN_MS, getLevelOffset, listMarkAmounts } from './layout';
 import { locateAmount, type CapacityData, type Vessel } from './model';
-import { GLASS_FILL } from './potionColors';
+import { GLASS_COLOR, GLASS_FILL } from './potionColors';
 
 /** Glass above the level of `capacity`. */
 const HEADROOM = { jug: 16, 'plain-jug': 16, jar: 5 };
 /** Room around the liquid for the rim, spout and handle. */
 const GLASS_MARGIN = 26;
-const GLASS_COLOR = '#8FB8E8';
 
 function describeVessel(vessel: Vessel, amount: number, unit: CapacityData['unit']): string {
   const { shape, capacity, step, labelInterval } = vessel;
@@ -41,7 +40,7 @@ function Glass({
   const size = { width: width + 2 * GLASS_MARGIN, height: height + 2 * GLASS_MARGIN };
   return (
     <Box frame={{ x: x - GLASS_MARGIN, y: y - GLASS_MARGIN, ...size }}>
-      <Svg {...size} viewBox={`${-GLASS_MARGIN} ${-GLASS_MARGIN} ${size.width} ${size.height}`}>
+      <SceneSvg {...size} viewBox={`${-GLASS_MARGIN} ${-GLASS_MARGIN} ${size.width} ${size.height}`}>
         {shape !== 'jar' && (
           <Path
             d={`M${width} 16q20 0 20 22v${height * 0.3}q0 26-20 30`}
@@ -63,7 +62,7 @@ function Glass({
           strokeWidth={8}
           strokeLinecap="round"
         />
-      </Svg>
+      </SceneSvg>
     </Box>
   );
 }
@@ -74,12 +73,21 @@ interface VesselViewProps {
   frame: Frame;
   amount: number;
   color: string;
+  /** The level falls slowly, as an answer plays out. */
+  isDraining: boolean;
   /** `support` also numbers the first mark, or halfway on a plain jug. */
   numbering: 'standard' | 'support' | 'all';
 }
 
-export function VesselView({ vessel, unit, frame, amount, color, numbering }: VesselViewProps): ReactNode {
-  const isBrewing = useSceneState().phase === 'right';
+export function VesselView({
+  vessel,
+  unit,
+  frame,
+  amount,
+  color,
+  isDraining,
+  numbering,
+}: VesselViewProps): ReactNode {
   const { width, height } = frame;
   const halfwayMarks = vessel.shape === 'plain-jug' && numbering !== 'standard' ? [vessel.capacity / 2] : [];
   const marks = [...halfwayMarks, ...listMarkAmounts(vessel)].map((value, index) => {
@@ -97,8 +105,8 @@ export function VesselView({ vessel, unit, frame, amount, color, numbering }: Ve
       >
         <Tween
           frame={{ x: 0, y: getLevelOffset(vessel, frame, amount), width, height }}
-          durationMs={isBrewing ? 600 : 320}
-          delayMs={isBrewing ? 350 : 0}
+          durationMs={isDraining ? DRAIN_MS : 320}
+          delayMs={isDraining ? DRAIN_DELAY_MS : 0}
           easing="decelerate"
           style={[styles.liquid, { backgroundColor: color }]}
         >
@@ -109,14 +117,14 @@ export function VesselView({ vessel, unit, frame, amount, color, numbering }: Ve
         <View style={styles.shine} />
       </Box>
       <Box frame={{ ...frame, y: frame.y - 2 }}>
-        <Svg width={width} height={height}>
+        <SceneSvg width={width} height={height}>
           <Path
             d={marks.map(({ y, isMajor }) => `M0 ${y + 2}h${isMajor ? 26 : 18}`).join('')}
             stroke={palette.ink}
             strokeWidth={2.5}
             strokeLinecap="round"
           />
-        </Svg>
+        </SceneSvg>
       </Box>
       {marks
         .filter(({ isNumbered }) => isNumbered)

@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
-import { getElement } from '../../engine/arrays';
-import { palette, radii } from '../../styles/theme';
-import { Box } from '../kit/Box';
+import { Path } from 'react-native-svg';
+import { getElement, sumValues } from '../../engine/arrays';
 import { getCenter, SCENE_WIDTH, type Frame } from '../kit/geometry';
-import { SceneText } from '../kit/SceneText';
+import { SceneSvg } from '../kit/SceneSvg';
 import { useSceneLayout } from '../kit/Stage';
 import { Tween } from '../kit/Tween';
 import type { SceneProps } from '../types';
+import { BottleRack } from './BottleRack';
+import { listUnbottledAmounts } from './bottling';
 import { getCauldronFrame, getCupSize, getLevelOffset, listVesselFrames } from './layout';
-import type { CapacityData, CapacityMove, Vessel } from './model';
+import type { CapacityData, CapacityMove } from './model';
 import { JarControls, JugControls } from './PourControls';
 import { EmptyCups, Pourer } from './Pourer';
 import { usePouring } from './usePouring';
@@ -35,7 +35,7 @@ function PotionArcs({
   });
   return (
     <Tween frame={{ x: 0, y: 0, ...size }} opacity={isShown ? 1 : 0} delayMs={200} style={styles.arcs}>
-      <Svg {...size}>
+      <SceneSvg {...size}>
         <Path
           d={arcs.join('')}
           fill="none"
@@ -44,27 +44,8 @@ function PotionArcs({
           strokeLinecap="round"
           strokeDasharray={[22, 16, 1, 16]}
         />
-      </Svg>
+      </SceneSvg>
     </Tween>
-  );
-}
-
-/** Shows where a misread amount would really come up to. */
-function AnswerLine({ vessel, frame, amount }: { vessel: Vessel; frame: Frame; amount: number }): ReactNode {
-  if (amount > vessel.capacity) return null;
-  const y = frame.y + getLevelOffset(vessel, frame, amount);
-  return (
-    <>
-      <Box
-        frame={{ x: frame.x - 14, y: y - 1.5, width: frame.width + 14, height: 3 }}
-        style={styles.answerLine}
-      />
-      <Box frame={{ x: frame.x - 50, y: y - 14, width: 40, height: 28 }} style={styles.answerLine}>
-        <SceneText size={18} color={palette.white}>
-          {amount}
-        </SceneText>
-      </Box>
-    </>
   );
 }
 
@@ -85,8 +66,17 @@ export function Workbench({
   const { task, unit, vessels } = data;
   const frames = listVesselFrames(vessels, useSceneLayout().sceneHeight);
   const pouring = usePouring(data, move, onChange);
+  const isBottling = task === 'bottle';
+  const isDraining = phase === 'right' || (isBottling && phase === 'wrong');
+  // Potion that is not meant for the bottles is a spell's share, and goes to the cauldron.
+  const hasSpellShare = sumValues(vessels.map(({ initialAmount }) => initialAmount)) > data.target;
   const isBrewed = (index: number): boolean =>
-    move.amounts[index] !== 0 && (task !== 'choose' || index === move.pickedIndex);
+    isBottling
+      ? hasSpellShare
+      : move.amounts[index] !== 0 && (task !== 'choose' || index === move.pickedIndex);
+  const drainedAmounts = isBottling
+    ? listUnbottledAmounts(data, move.bottleSizes)
+    : move.amounts.map((jugAmount, index) => (isBrewed(index) ? 0 : jugAmount));
   const supportNumbering = hasSupport ? 'support' : 'standard';
 
   // Between pours, the cup waits over the first jar that has room. Otherwise the index is −1, the last vessel.
@@ -106,15 +96,14 @@ export function Workbench({
           vessel={shownVessel}
           unit={unit}
           frame={getElement(frames, index)}
-          amount={
-            phase === 'right' && isBrewed(index) ? data.leftoverAmount : getElement(move.amounts, index)
-          }
+          amount={getElement(isDraining ? drainedAmounts : move.amounts, index)}
+          isDraining={isDraining}
           color={color}
           numbering={focus === 'marks' ? 'all' : supportNumbering}
         />
       ))}
       {unit === 'cup' && task !== 'choose' && <EmptyCups count={amount} vesselFrame={frame} />}
-      {task !== 'read' && (
+      {!isBottling && (
         <Pourer
           vesselFrame={frame}
           surfaceY={frame.y + getLevelOffset(vessel, frame, amount)}
@@ -124,13 +113,14 @@ export function Workbench({
           isHidden={phase === 'right' || phase === 'wrong'}
         />
       )}
-      <PotionArcs
-        sources={frames.filter((_, index) => isBrewed(index))}
-        color={color}
-        isShown={phase === 'right'}
-      />
-      {phase === 'wrong' && task === 'read' && vessels.length === 1 && (
-        <AnswerLine vessel={vessel} frame={frame} amount={Number(move.digits)} />
+      <PotionArcs sources={frames.filter((_, index) => isBrewed(index))} color={color} isShown={isDraining} />
+      {isBottling && (
+        <BottleRack
+          bottleSizes={move.bottleSizes}
+          potionAmount={data.target}
+          jugFrames={frames}
+          color={color}
+        />
       )}
       {task === 'pour' && <JugControls vesselIndex={vessels.length - 1} pouring={pouring} />}
       {vessel.shape === 'jar' && (
@@ -146,7 +136,4 @@ export function Workbench({
   );
 }
 
-const styles = StyleSheet.create({
-  arcs: { pointerEvents: 'none' },
-  answerLine: { borderRadius: radii.small, backgroundColor: palette.danger },
-});
+const styles = StyleSheet.create({ arcs: { pointerEvents: 'none' } });

@@ -1,6 +1,6 @@
 import { createRange, sumValues } from '../../engine/arrays';
 import type { Frame } from '../kit/geometry';
-import type { Vessel } from './model';
+import type { BottleSize, Vessel } from './model';
 
 /** The height of a jug's scale on the smallest screen. */
 export const JUG_HEIGHT = 190;
@@ -9,6 +9,19 @@ const TABLE_HEIGHT = 152;
 const VESSEL_AREA_WIDTH = 254;
 const CAULDRON = { x: 250, width: 106, height: 86 };
 const MIN_SCENE_HEIGHT = 500;
+/** When a committed potion starts to leave its jug, and for how long. */
+export const DRAIN_DELAY_MS = 250;
+export const DRAIN_MS = 600;
+/** As cylinders, their volumes are in proportion to their capacities. */
+export const BOTTLE_BODIES: Record<BottleSize, { width: number; height: number }> = {
+  1: { width: 19, height: 27.7 },
+  5: { width: 37, height: 36.5 },
+  10: { width: 48, height: 43.4 },
+};
+
+export function getRackFrame(sceneHeight: number): Frame {
+  return { x: 6, y: sceneHeight - 136, width: 348, height: 64 };
+}
 
 export function getCauldronFrame(sceneHeight: number): Frame {
   return { ...CAULDRON, y: sceneHeight - TABLE_HEIGHT - CAULDRON.height + 6 };

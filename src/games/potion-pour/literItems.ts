@@ -1,6 +1,7 @@
-import { createRange } from '../../engine/arrays';
+import { createRange, sumValues } from '../../engine/arrays';
 import { formatCount } from '../../engine/words';
 import type { ItemContent, Step } from '../types';
+import { listFewestBottles } from './bottling';
 import { JUG_HEIGHT } from './layout';
 import {
   createData,
@@ -52,10 +53,20 @@ export function createScaleStep({ step, labelInterval }: JugScale, amounts: numb
   };
 }
 
+/** The last step of a `bottle` item. The jugs hold `amounts`, which add up to the answer. */
+export function createBottlingStep(amounts: number[]): Step<CapacityMove> {
+  const total = sumValues(amounts);
+  return {
+    text: `Get bottles that hold ${formatLiters(total)} in all.`,
+    move: { ...createMove(amounts), bottleSizes: listFewestBottles(total) },
+    focus: 'marks',
+  };
+}
+
 function describeCounting(scale: JugScale, amount: number): string {
   const { label, spaceCount } = locateAmount(scale, amount);
   const counts = createRange(spaceCount, 1).map((index) => label + index * scale.step);
-  return `Count up from ${label}: ${counts.join(', ')}.`;
+  return `Start at ${label} and count up: ${counts.join(', ')}.`;
 }
 
 /** `target` must not be a numbered mark. */
@@ -92,18 +103,19 @@ export function createReadItem(scale: JugScale, target: number): Content {
     slipId: 'mark-as-one',
   }));
   return createItem(
-    { task: 'read', vessels: createJugs(scale, [target]), target, slipValues },
+    { task: 'bottle', vessels: createJugs(scale, [target]), target, slipValues },
     {
-      text: 'How many liters of potion are in the jug?',
+      text: 'How many liters is this?\nGet just enough bottles.',
       summary: `Read a jug with a mark for every ${formatLiters(scale.step)}.`,
       hint: getScaleHint(scale),
       steps: [
         createScaleStep(scale, [target]),
         {
           text: `${describeCounting(scale, target)} The jug has ${formatLiters(target)}.`,
-          move: createMove([target], String(target)),
+          move: createMove([target]),
           focus: 'marks',
         },
+        createBottlingStep([target]),
       ],
       mathKey: `${target} by ${scale.step}`,
     },
@@ -119,11 +131,11 @@ export function createEstimateItem(capacity: number, target: number): Content {
   const distance = Math.abs(target - half) === 1 ? 'a little' : 'well';
   const position = target === half ? 'right at' : `${distance} ${target > half ? 'above' : 'below'}`;
   const item = createItem(
-    { task: 'read', vessels, target, tolerance: 1 },
+    { task: 'bottle', vessels, target, tolerance: 1 },
     {
-      text: `This jug can hold ${formatLiters(capacity)}. About how many are in it now?`,
+      text: 'About how many liters?\nGet just enough bottles.',
       summary: `Estimate the liters in a partly filled ${capacity}-liter jug.`,
-      hint: 'How many liters would come halfway up? Is the potion above or below halfway?',
+      hint: `A full jug has ${formatLiters(capacity)}. How many is halfway? Is the potion above or below that?`,
       steps: [
         {
           text: `Halfway up is half of ${capacity}. That is ${formatLiters(half)}.`,
@@ -132,9 +144,10 @@ export function createEstimateItem(capacity: number, target: number): Content {
         },
         {
           text: `The potion is ${position} halfway. It is about ${formatLiters(target)}.`,
-          move: createMove([target], String(target)),
+          move: createMove([target]),
           focus: 'marks',
         },
+        createBottlingStep([target]),
       ],
       mathKey: `${target} of ${capacity}`,
     },

@@ -1,4 +1,4 @@
-import { getElement } from '../../engine/arrays';
+import { getElement, sumValues } from '../../engine/arrays';
 import { clampValue } from '../kit/geometry';
 
 export interface JugScale {
@@ -18,20 +18,22 @@ export interface Vessel extends JugScale {
   height: number;
 }
 
+/** In liters. */
+export const BOTTLE_SIZES = [1, 5, 10] as const;
+export type BottleSize = (typeof BOTTLE_SIZES)[number];
+
 export interface CapacityData {
   /**
-   * `pour`: fill the last vessel to `target`. `read`: key in `target`.
+   * `pour`: fill the last vessel to `target`. `bottle`: set out bottles that hold `target` in all.
    * `count`: fill the jar by the cup, then key in `target`. `choose`: pick the jar that holds `target`.
    */
-  task: 'pour' | 'read' | 'count' | 'choose';
+  task: 'pour' | 'bottle' | 'count' | 'choose';
   unit: 'cup' | 'liter';
   vessels: Vessel[];
   target: number;
   tolerance: number;
   /** What the cauldron holds already. */
   cauldronAmount?: number;
-  /** What stays in the jug once the spell has taken its share. */
-  leftoverAmount: number;
   /** Wrong answers that reveal a named slip. */
   slipValues: { value: number; slipId: string }[];
 }
@@ -40,24 +42,27 @@ export interface CapacityMove {
   amounts: number[];
   pickedIndex: number | null;
   digits: string;
+  /** The bottles on the rack, from left to right. */
+  bottleSizes: BottleSize[];
 }
 
 export function createData(
   fields: Pick<CapacityData, 'task' | 'vessels' | 'target'> & Partial<CapacityData>,
 ): CapacityData {
-  return { unit: 'liter', tolerance: 0, leftoverAmount: 0, slipValues: [], ...fields };
+  return { unit: 'liter', tolerance: 0, slipValues: [], ...fields };
 }
 
 export function createMove(amounts: number[], digits = ''): CapacityMove {
-  return { amounts, pickedIndex: null, digits };
+  return { amounts, pickedIndex: null, digits, bottleSizes: [] };
 }
 
 /** Returns null while the child has given no answer. */
 export function getAnswerValue(
   { task, vessels }: CapacityData,
-  { amounts, pickedIndex, digits }: CapacityMove,
+  { amounts, pickedIndex, digits, bottleSizes }: CapacityMove,
 ): number | null {
   if (task === 'pour') return getElement(amounts, -1) || null;
+  if (task === 'bottle') return sumValues(bottleSizes) || null;
   if (task === 'choose') return pickedIndex === null ? null : getElement(vessels, pickedIndex).capacity;
   return digits === '' ? null : Number(digits);
 }

@@ -11,7 +11,7 @@ import { createMove, getAnswerValue, type CapacityData, type CapacityMove } from
 
 const PROMPTS: Record<CapacityData['task'], string> = {
   pour: 'Pour some potion into the jug first.',
-  read: 'Tap the number keys first.',
+  bottle: 'Tap the bottles to put them on the shelf first.',
   count: 'Tap the jar to fill it. Then tap the number of cups.',
   choose: 'Tap the star under a jar to pick it.',
 };

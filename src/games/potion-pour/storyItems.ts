@@ -1,5 +1,12 @@
 import { createRange } from '../../engine/arrays';
-import { createItem, createJugs, createScaleStep, formatLiters, type Content } from './literItems';
+import {
+  createBottlingStep,
+  createItem,
+  createJugs,
+  createScaleStep,
+  formatLiters,
+  type Content,
+} from './literItems';
 import { createMove, type JugScale } from './model';
 
 export function createTopUpItem(scale: JugScale, cauldronAmount: number, target: number): Content {
@@ -35,23 +42,23 @@ export function createTakeAwayItem(scale: JugScale, amount: number, usedAmount: 
   const target = amount - usedAmount;
   return createItem(
     {
-      task: 'read',
+      task: 'bottle',
       vessels: createJugs(scale, [amount]),
       target,
-      leftoverAmount: target,
       slipValues: [{ value: amount + usedAmount, slipId: 'opposite-operation' }],
     },
     {
-      text: `A spell uses ${formatLiters(usedAmount)} from this jug. How many liters will be left?`,
+      text: `A spell uses ${formatLiters(usedAmount)}.\nGet bottles for the rest.`,
       summary: `A jug has ${formatLiters(amount)}. How many are left after using ${usedAmount}?`,
       hint: `Read the jug first. Then count down ${usedAmount} spaces.`,
       steps: [
         { text: `Read the jug. It has ${formatLiters(amount)}.`, move: createMove([amount]), focus: 'marks' },
         {
           text: `Pour out ${formatLiters(usedAmount)}. ${amount} − ${usedAmount} = ${target}.`,
-          move: createMove([target], String(target)),
+          move: createMove([target]),
           focus: 'marks',
         },
+        createBottlingStep([target]),
       ],
       mathKey: `${amount} - ${usedAmount}`,
     },
@@ -63,13 +70,13 @@ export function createTotalItem(scale: JugScale, firstAmount: number, secondAmou
   const target = firstAmount + secondAmount;
   return createItem(
     {
-      task: 'read',
+      task: 'bottle',
       vessels: createJugs(scale, amounts),
       target,
       slipValues: [{ value: Math.abs(firstAmount - secondAmount), slipId: 'opposite-operation' }],
     },
     {
-      text: 'Both jugs go in the pot.\nHow many liters is that in all?',
+      text: 'How many liters in all?\nGet just enough bottles.',
       summary: `Two jugs show ${firstAmount} and ${secondAmount} liters. How many liters in all?`,
       hint: 'Read each jug. Then put the two numbers together.',
       steps: [
@@ -80,9 +87,10 @@ export function createTotalItem(scale: JugScale, firstAmount: number, secondAmou
         },
         {
           text: `${firstAmount} + ${secondAmount} = ${target}. That is ${formatLiters(target)} in all.`,
-          move: createMove(amounts, String(target)),
+          move: createMove(amounts),
           focus: 'marks',
         },
+        createBottlingStep(amounts),
       ],
       mathKey: `${Math.min(...amounts)} + ${Math.max(...amounts)}`,
     },

@@ -1,4 +1,5 @@
 import {
+  BOTTLE_BODIES,
   getCauldronFrame,
   getCupSize,
   getLevelOffset,
@@ -14,6 +15,11 @@ const [jug] = createFillItem({ capacity: 50, step: 5, labelInterval: 25 }, 35).d
 
 test('a 50-liter jug that counts by 5 has a mark for each multiple', () => {
   expect(listMarkAmounts(jug)).toEqual([5, 10, 15, 20, 25, 30, 35, 40, 45, 50]);
+});
+
+test.each([5, 10])('a bottle for %i liters has that many times the volume of a liter bottle', (size) => {
+  const getVolume = ({ width, height }) => width ** 2 * height;
+  expect(getVolume(BOTTLE_BODIES[size]) / getVolume(BOTTLE_BODIES[1])).toBeCloseTo(size, 1);
 });
 
 describe.each([500, 700])('in a scene %i high', (sceneHeight) => {

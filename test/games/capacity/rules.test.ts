@@ -1,10 +1,15 @@
+import { distributeAmount, listUnbottledAmounts } from '../../../src/games/potion-pour/bottling';
 import { createCompareJarsItem } from '../../../src/games/potion-pour/cupItems';
 import {
   createEstimateItem,
   createFillItem,
   createReadItem,
 } from '../../../src/games/potion-pour/literItems';
-import { createTopUpItem } from '../../../src/games/potion-pour/storyItems';
+import {
+  createTakeAwayItem,
+  createTopUpItem,
+  createTotalItem,
+} from '../../../src/games/potion-pour/storyItems';
 import { createMove, pourStep } from '../../../src/games/potion-pour/model';
 import { rules } from '../../../src/games/potion-pour/rules';
 
@@ -29,7 +34,7 @@ test('picking a tall jar of 4 cups over a wide one of 5 is the judges-by-height 
 });
 
 test('reading 14 as 12 on a scale by 2 is the mark-as-one slip', () => {
-  expect(judgeChanges(createReadItem(SCALE_BY_TWO, 14), { digits: '12' })).toMatchObject({
+  expect(judgeChanges(createReadItem(SCALE_BY_TWO, 14), { bottleSizes: [10, 1, 1] })).toMatchObject({
     slipId: 'mark-as-one',
   });
 });
@@ -47,12 +52,31 @@ test('pouring the whole recipe into a pot that has some is the total-for-part sl
 });
 
 test.each([
-  ['5', 'wrong'],
-  ['6', 'right'],
-  ['8', 'right'],
-  ['9', 'wrong'],
-])('an estimate of %s for 7 liters is %s', (digits, expected) => {
-  expect(judgeChanges(createEstimateItem(10, 7), { digits }).outcome).toBe(expected);
+  [[5], 'wrong'],
+  [[5, 1], 'right'],
+  [[5, 1, 1, 1], 'right'],
+  [[5, 1, 1, 1, 1], 'wrong'],
+])('bottles of %j as an estimate of 7 liters are %s', (bottleSizes, expected) => {
+  expect(judgeChanges(createEstimateItem(10, 7), { bottleSizes }).outcome).toBe(expected);
+});
+
+test.each([[[10, 1, 1]], [[1, 5, 1, 5]], [Array(12).fill(1)]])(
+  'bottles of %j hold 12 liters',
+  (bottleSizes) => {
+    expect(judgeChanges(createReadItem(SCALE_BY_TWO, 12), { bottleSizes }).outcome).toBe('right');
+  },
+);
+
+test('7 liters leave the last bottles part full and empty', () => {
+  expect(distributeAmount([5, 5, 1], 7)).toEqual([5, 2, 0]);
+});
+
+test('too few bottles leave the difference in the jugs', () => {
+  expect(listUnbottledAmounts(createTotalItem(SCALE_BY_TWO, 4, 8).data, [5])).toEqual([4, 3]);
+});
+
+test("a spell's share does not stay in the jug", () => {
+  expect(listUnbottledAmounts(createTakeAwayItem(SCALE_BY_TWO, 14, 4).data, [10])).toEqual([0]);
 });
 
 test.each([

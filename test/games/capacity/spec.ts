@@ -1,5 +1,5 @@
 import { createRange, sumValues } from '../../../src/engine/arrays';
-import type { CapacityData, CapacityMove } from '../../../src/games/potion-pour/model';
+import type { BottleSize, CapacityData, CapacityMove } from '../../../src/games/potion-pour/model';
 import { enterNumber, parseNumbers, type GameSpec, type SceneDriver } from '../gameSpec';
 
 /** `readings` are the amounts that the jugs show, or the cups that fill each jar. */
@@ -10,7 +10,7 @@ function answerQuestion(question: string, readings: number[]) {
   if (question.includes('missing')) return second - first;
   if (question.includes('Each spell')) return first * second;
   if (question.includes('more than')) return readings[0] + first;
-  if (/less than|be left/.test(question)) return readings[0] - first;
+  if (/less than|the rest/.test(question)) return readings[0] - first;
   if (question.includes('Pour until')) return first - readings[0];
   return /how many/i.test(question) ? sumValues(readings) : first;
 }
@@ -22,12 +22,19 @@ function solveItem({ text, data }) {
   );
 }
 
+function listBottleSizes(liters: number): BottleSize[] {
+  const size = ([10, 5, 1] as const).find((candidate) => candidate <= liters);
+  return size === undefined ? [] : [size, ...listBottleSizes(liters - size)];
+}
+
 function createMove({ task, vessels }: CapacityData, value: number): CapacityMove {
   const amounts = vessels.map(({ initialAmount }) => initialAmount);
-  if (task === 'pour') return { amounts: amounts.with(-1, value), pickedIndex: null, digits: '' };
+  const initialMove = { amounts, pickedIndex: null, digits: '', bottleSizes: [] };
+  if (task === 'pour') return { ...initialMove, amounts: amounts.with(-1, value) };
+  if (task === 'bottle') return { ...initialMove, bottleSizes: listBottleSizes(value) };
   if (task === 'choose')
-    return { amounts, pickedIndex: vessels.findIndex(({ capacity }) => capacity === value), digits: '' };
-  return { amounts, pickedIndex: null, digits: String(value) };
+    return { ...initialMove, pickedIndex: vessels.findIndex(({ capacity }) => capacity === value) };
+  return { ...initialMove, digits: String(value) };
 }
 
 function listPossibleValues({ task, vessels }: CapacityData) {
@@ -78,7 +85,12 @@ async function playJugItem(driver: SceneDriver, question: string, isCorrect: boo
     question,
     jugs.map(({ amount }) => amount),
   );
-  if (/how many/i.test(question)) return enterNumber(driver, isCorrect ? answer : answer + 3);
+  if (question.includes('bottles')) {
+    const wrongAnswer = answer > 5 ? answer - 3 : answer + 3;
+    for (const size of listBottleSizes(isCorrect ? answer : wrongAnswer))
+      await driver.tapElement(new RegExp(`^Bottle for ${size} `));
+    return driver.tapElement('Fill!');
+  }
   const { amount, step } = jugs.at(-1);
   const stepCount = (answer - amount) / step + (isCorrect ? 0 : answer === step ? 1 : -1);
   for (let index = 0; index < Math.abs(stepCount); index++)
