@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
-import { tractor } from '../../assets/art/array-garden';
+import { tractor, wagon } from '../../assets/art/array-garden';
 import { AnimatedView } from '../../components/AnimatedView';
 import { Picture } from '../../components/Picture';
 import { createRange } from '../../engine/arrays';
@@ -11,17 +11,17 @@ import { ScenePet } from '../kit/ScenePet';
 import { useSceneLayout } from '../kit/Stage';
 import { Tween } from '../kit/Tween';
 import { useDelayedSoundEffect } from '../kit/useDelayedSoundEffect';
-import { getCrateLayout, getHarvestPose } from './crateLayout';
+import { Crate } from './Crate';
+import { getCrateLayout, getHarvestPose, getWagonFrame } from './crateLayout';
 import { CROP_IMAGES } from './cropImages';
 import { countCrateSlots, isHarvested, type DisplayState } from './display';
 import { getFieldFrame, getPlantPose } from './layout';
 import { countPlants } from './model';
-import { Wagon } from './Wagon';
 
 const CROP_IMAGE_SIZE = 80;
-const ROW_DELAY_MS = 220;
-const MOVE_DURATION_MS = 400;
-const DEPARTURE = { distance: 480, delayMs: 1650, durationMs: 650 };
+const ROW_DELAY_MS = 110;
+const MOVE_DURATION_MS = 350;
+const DEPARTURE = { distance: 480, delayMs: 1050, durationMs: 450 };
 const TRACTOR_SIZE = { width: 96, height: 116 };
 export const HARVEST_DURATION_MS = DEPARTURE.delayMs + DEPARTURE.durationMs;
 
@@ -46,8 +46,10 @@ export function Harvest({ state, bedFrame }: { state: DisplayState; bedFrame: Fr
   const crate = isHarvested(state) ? getCrateLayout(sceneHeight, countCrateSlots(state)) : null;
   useDelayedSoundEffect(crate ? 'thud' : null, bed.rowCount * ROW_DELAY_MS);
   return (
-    <Animated.View style={[styles.origin, isDeparting && animations.depart]}>
-      {crate && <Wagon crate={crate} />}
+    <Animated.View style={[styles.layer, isDeparting && animations.depart]}>
+      {crate && <Crate crate={crate} />}
+      {/* Always mounted, so that its image is decoded before the crate appears on it. */}
+      <Picture source={wagon} style={[getFrameStyle(getWagonFrame(sceneHeight)), !crate && styles.hidden]} />
       <Tween
         frame={{ ...getTractorPosition(state, bedFrame, sceneHeight), ...TRACTOR_SIZE }}
         from={{ x: -2 * TRACTOR_SIZE.width }}
@@ -101,6 +103,7 @@ const animations = css.create({
 });
 
 const styles = StyleSheet.create({
-  origin: { position: 'absolute', left: 0, top: 0, width: 1, height: 1 },
+  layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  hidden: { opacity: 0 },
   inert: { pointerEvents: 'none' },
 });

@@ -18,6 +18,10 @@ export interface CrateLayout {
   columnCount: number;
 }
 
+export function getWagonFrame(sceneHeight: number): Frame {
+  return { x: 4, y: sceneHeight - 40, width: 270, height: 36 };
+}
+
 /** Lays `slotCount` slots out as large as the wagon allows. */
 export function getCrateLayout(sceneHeight: number, slotCount: number): CrateLayout {
   const cellCount = Math.max(slotCount, 1);
@@ -29,18 +33,18 @@ export function getCrateLayout(sceneHeight: number, slotCount: number): CrateLay
   const columnCount = Math.ceil(cellCount / rowCount);
   const width = columnCount * slotSize;
   const height = rowCount * slotSize;
-  const wagonFrame = { x: 4, y: sceneHeight - 40, width: 270, height: 36 };
+  const wagonFrame = getWagonFrame(sceneHeight);
   const frame = { x: CRATE_BOUNDS.centerX - width / 2, y: wagonFrame.y - height, width, height };
   return { frame, wagonFrame, slotCount, slotSize, columnCount };
 }
 
-/** Where the crop at `index` lands: in its slot, or on the road when the slots have run out. */
+/** Where the crop at `index` lands: in its slot, counting from the bottom row, or on the road when the slots have run out. */
 export function getHarvestPose(crate: CrateLayout, index: number): CropPose {
   const { frame, wagonFrame, slotCount, slotSize, columnCount } = crate;
   if (index < slotCount) {
     return {
       x: frame.x + ((index % columnCount) + 0.5) * slotSize,
-      y: frame.y + (Math.floor(index / columnCount) + 0.5) * slotSize,
+      y: frame.y + frame.height - (Math.floor(index / columnCount) + 0.5) * slotSize,
       size: slotSize,
     };
   }

@@ -88,7 +88,7 @@ export function createFromPlanItem(bed: Bed, crop: Crop): ArraysContent {
       bed,
       crop,
       `Count across the packet. Plant ${bed.columnCount} in the first row.`,
-      `Count down the packet. Make ${bed.rowCount} equal rows.`,
+      `Count the rows on the packet. Make ${bed.rowCount} equal rows.`,
     ),
     data: { ...item.data, showsPlan: true },
   };

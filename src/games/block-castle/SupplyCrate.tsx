@@ -11,7 +11,7 @@ import { SceneButton } from '../kit/SceneButton';
 import { SceneText } from '../kit/SceneText';
 import { useSoundEffect } from '../kit/useSoundEffect';
 
-const UNIT_SIZES: Record<Place, number> = { hundreds: 4.4, tens: 5.2, ones: 16 };
+const UNIT_SIZES: Record<Place, number> = { hundreds: 4.4, tens: 5.2, ones: 11 };
 const REMOVE_BUTTON_WIDTH = 48;
 
 export function getCrateFrame({ x, y, width, height }: Frame): Frame {

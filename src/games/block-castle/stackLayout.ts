@@ -15,10 +15,13 @@ interface StackLayout {
 
 /** Flats and rods share this size, so a rod is as long as a flat's side. */
 const SMALL_UNIT_SIZE = 5;
-/** Ones are always this large, so that they stay countable. So are rods on a site without hundreds. */
+/** Rods and cubes share this size on a site without hundreds. */
 const LARGE_UNIT_SIZE = 13;
+/** Beside flats, a cube is just large enough to count, so that it still looks much smaller than a rod. */
+const SMALL_CUBE_SIZE = 8;
 const FLAT_SIZE = 10 * SMALL_UNIT_SIZE;
 const MARGIN = 4;
+const CUBE_GAP = 6;
 
 /** Flats lie in pairs. Rows overlap only when the bay is too short for them. */
 function getFlatOffset(index: number, count: number): BlockOffset {
@@ -32,20 +35,26 @@ function getFlatOffset(index: number, count: number): BlockOffset {
 
 /** Rods and cubes group in fives, which a child can subitize. */
 export function computeStackLayout(place: Place, count: number, bayWidth: number): StackLayout {
-  const isLarge = place === 'ones' || (bayWidth === WIDE_BAY_WIDTH && count <= 10);
+  const isLarge = bayWidth === WIDE_BAY_WIDTH && (place === 'ones' || count <= 10);
+  const smallSize = place === 'ones' ? SMALL_CUBE_SIZE : SMALL_UNIT_SIZE;
+  const unitSize = isLarge ? LARGE_UNIT_SIZE : smallSize;
+  const cubePitch = unitSize + CUBE_GAP;
   const centerX = bayWidth / 2;
   const getOffset = (index: number): BlockOffset => {
     const fiveIndex = Math.floor(index / 5);
     const tenIndex = Math.floor(index / 10);
     if (place === 'hundreds') return getFlatOffset(index, count);
     if (place === 'ones')
-      return { left: centerX - 45 + (index % 5) * 19, bottom: MARGIN + fiveIndex * 19 + tenIndex * 8 };
+      return {
+        left: centerX + ((index % 5) - 2) * cubePitch - unitSize / 2,
+        bottom: MARGIN + fiveIndex * cubePitch + tenIndex * 8,
+      };
     if (isLarge) return { left: centerX - 78 + index * 15.2 + fiveIndex * 6, bottom: MARGIN };
     if (count <= 10) return { left: centerX - 39 + (index % 5) * 18, bottom: MARGIN + fiveIndex * 60 };
     return { left: centerX - 48 + (index % 10) * 9.5 + (fiveIndex % 2) * 6, bottom: MARGIN + tenIndex * 60 };
   };
   return {
-    unitSize: isLarge ? LARGE_UNIT_SIZE : SMALL_UNIT_SIZE,
+    unitSize,
     offsets: createRange(count).map(getOffset),
   };
 }

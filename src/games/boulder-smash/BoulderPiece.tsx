@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import Svg, { ClipPath, Defs, G, Path } from 'react-native-svg';
+import { ClipPath, Defs, G, Path } from 'react-native-svg';
 import { createRange } from '../../engine/arrays';
 import { BLOCK_COLORS } from '../kit/BaseTenBlock';
 import { createCenteredFrame, type Point } from '../kit/geometry';
+import { SceneSvg } from '../kit/SceneSvg';
 import { createGemPath, createRodPath } from './crystalPaths';
 import { getCutOffset, type BoulderLayout } from './layout';
 
@@ -75,7 +76,7 @@ export function BoulderPiece({ layout, crystals, startIndex, endIndex }: Boulder
   const gemPaths = listCenters(1).map((center) => createGemPath(center, gemRadius));
   return (
     // Android caches a ClipPath's outline, so a new outline needs a new Svg.
-    <Svg key={clipId} width={width} height={height}>
+    <SceneSvg key={clipId} width={width} height={height}>
       <Defs>
         <ClipPath id={clipId}>
           <Path d={`M${clipPoints.map(({ x, y }) => `${x} ${y}`).join('L')}z`} />
@@ -98,6 +99,6 @@ export function BoulderPiece({ layout, crystals, startIndex, endIndex }: Boulder
           strokeLinejoin="round"
         />
       )}
-    </Svg>
+    </SceneSvg>
   );
 }

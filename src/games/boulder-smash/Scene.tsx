@@ -15,10 +15,12 @@ import { getBoulderLayout, getCutOffset, getLedgeY, getSurfaceDepth } from './la
 import { Miner, MINER_HEIGHT } from './Miner';
 import { listCrystals, splitBoulder, type BoulderData, type BoulderMove } from './model';
 import { Quarry } from './Quarry';
-import { Train } from './Train';
+import { Train, TRAIN_GONE_MS } from './Train';
 
 /** From this level a tarp hides the first cart's crystals, so the child works from its numeral. */
 const FIRST_COVERED_LEVEL = 4;
+/** Once the carts are loaded, the miner steps back this far, so that it hides none of their crystals. */
+const CARGO_CLEARANCE = 22;
 
 function Scene({
   item,
@@ -61,7 +63,7 @@ function Scene({
             hasSupport={item.hasSupport}
           />
           <Miner
-            chiselTip={split ? { x: 116, y: getLedgeY(sceneHeight) } : chiselTip}
+            chiselTip={split ? { x: 116, y: getLedgeY(sceneHeight) - CARGO_CLEARANCE } : chiselTip}
             petElevation={split ? 0 : getSurfaceDepth(layout, cutOffset) / 2}
             hasStruck={move.isSplit && !split}
           />
@@ -122,4 +124,4 @@ function Scene({
   );
 }
 
-export const view: GameView<BoulderData, BoulderMove> = { Scene, backdrop, playOutMs: 2000 };
+export const view: GameView<BoulderData, BoulderMove> = { Scene, backdrop, playOutMs: TRAIN_GONE_MS };

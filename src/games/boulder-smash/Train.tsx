@@ -20,7 +20,9 @@ import { applyToCart, getOperator, type BoulderData, type Split } from './model'
 
 const CART_PLATE_FRAME = { x: 38, y: 91, width: 64, height: 30 };
 const ENGINE_PLATE_FRAME = { x: 3, y: 66, width: 68, height: 34 };
-const DEPARTURE_DELAY_MS = 1500;
+const DEPARTURE_DELAY_MS = 1100;
+const DRIVE_MS = 400;
+export const TRAIN_GONE_MS = DEPARTURE_DELAY_MS + DRIVE_MS;
 /** Far enough to leave a tablet's screen. */
 const OFFSCREEN_DISTANCE = 460;
 
@@ -126,7 +128,7 @@ export function Train({ data, digits, split, isCovered, focus }: TrainProps): Re
     <Tween
       frame={{ x: isDeparting ? OFFSCREEN_DISTANCE : 0, y: 0, width: SCENE_WIDTH, height: sceneHeight }}
       from={{ x: -OFFSCREEN_DISTANCE }}
-      durationMs={500}
+      durationMs={DRIVE_MS}
     >
       <Cart
         cartIndex={0}

@@ -5,7 +5,7 @@ export const ENGINE_SIZE = { width: 78, height: 122 };
 /** From the start of the hammer's swing to its impact. */
 export const SWING_MS = 200;
 /** How long a piece takes to roll into its cart. */
-export const ROLL_MS = 500;
+export const ROLL_MS = 380;
 /** Bare rock at each end of the row of crystals. */
 const BOULDER_PADDING = 28;
 const MAX_ROW_WIDTH = 256;

@@ -39,19 +39,21 @@ interface GateLockProps {
   children: ReactNode;
 }
 
-/** The equals sign and the slot for the total, in front of the cart. They rise with the door. */
+/** The equals sign and the slot for the total, in front of the cart. The slot rises with the door. */
 export function GateLock({ frame, isFocused, children }: GateLockProps): ReactNode {
   const { phase } = useSceneState();
   return (
     <Tween frame={{ ...frame, y: frame.y - (phase === 'right' ? LOCK_LIFT : 0) }}>
       {isFocused && <Box frame={createCenteredFrame(GATE_SLOT_CENTER, 78)} style={styles.halo} />}
-      <Box frame={createCenteredFrame({ x: 0, y: GATE_SLOT_CENTER.y }, 36)} style={styles.equalsSign}>
-        {phase === 'wrong' ? (
-          <Icon name="close-circle" color={palette.wrong} size={30} />
-        ) : (
-          <SceneText size={26}>=</SceneText>
-        )}
-      </Box>
+      {phase !== 'right' && (
+        <Box frame={createCenteredFrame({ x: 0, y: GATE_SLOT_CENTER.y }, 36)} style={styles.equalsSign}>
+          {phase === 'wrong' ? (
+            <Icon name="close-circle" color={palette.wrong} size={30} />
+          ) : (
+            <SceneText size={26}>=</SceneText>
+          )}
+        </Box>
+      )}
       {children}
     </Tween>
   );

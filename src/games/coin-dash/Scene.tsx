@@ -16,7 +16,7 @@ import { Gate, GATE_SLOT_CENTER, GateLock, getGateFrame } from './Gate';
 import { GemGarland } from './GemGarland';
 import { LampBoard } from './LampBoard';
 import { getBeltLayout, getRailY } from './layout';
-import { grabCoin, listTermValues, setSlot, type CoinDashData, type CoinDashMove } from './model';
+import { formatFact, grabCoin, listTermValues, setSlot, type CoinDashData, type CoinDashMove } from './model';
 
 type Props = SceneProps<CoinDashData, CoinDashMove>;
 type SlotState = Omit<ComponentProps<typeof CoinSlot>, 'holderName' | 'center' | 'size'>;
@@ -60,8 +60,8 @@ function Scene({ item, itemIndex, move, phase, focus, solvedCount, onChange, onC
       <Gate frame={gateFrame} />
       {phase === 'right' && (
         <AnswerSign
-          frame={{ x: cartFrame.x + 18, y: cartFrame.y + 18, width: 200, height: 54 }}
-          text={`${values.slice(0, -1).join(' + ')} = ${values.at(-1)}`}
+          frame={{ x: cartFrame.x + 10, y: cartFrame.y + 18, width: 216, height: 54 }}
+          text={formatFact(item.data, move)}
           fontSize={addendCount === 2 ? 26 : 21}
         />
       )}

@@ -144,8 +144,9 @@ export function createSubtractionItem(subtrahend: number, difference: number, co
   const question = `${subtrahend} plus what makes ${total}?`;
   return {
     ...item,
-    text: `${expression} = ?\nGrab the missing part!`,
-    spoken: `What is ${expression}? Grab the missing part!`,
+    data: { ...item.data, isSubtraction: true },
+    text: `${expression} = ?\nGrab the coin!`,
+    spoken: `What is ${expression}? Grab the coin!`,
     summary: `${expression} = ?`,
     hint: `You can add to subtract. ${question}`,
     steps: [

@@ -5,6 +5,8 @@ export interface CoinDashData {
   terms: (number | null)[];
   /** Coin values in belt order. */
   coins: number[];
+  /** The question asks for the missing addend as a difference. */
+  isSubtraction?: boolean;
 }
 
 export interface CoinDashMove {
@@ -20,6 +22,16 @@ export function createInitialMove({ terms }: CoinDashData): CoinDashMove {
 
 export function listTermValues({ terms }: CoinDashData, move: CoinDashMove): (number | null)[] {
   return terms.map((term, index) => term ?? getElement(move.grabbedCoins, index));
+}
+
+/** The completed fact, in the operation that the question used. */
+export function formatFact(data: CoinDashData, move: CoinDashMove): string {
+  const values = listTermValues(data, move);
+  const addends = values.slice(0, -1);
+  const total = getElement(values, -1);
+  return data.isSubtraction
+    ? `${total} − ${addends[0]} = ${addends[1]}`
+    : `${addends.join(' + ')} = ${total}`;
 }
 
 export function setSlot(move: CoinDashMove, termIndex: number, coin: number | null): CoinDashMove {

@@ -145,13 +145,13 @@ export const rules: GameRules<FactVineData, FactVineMove> = {
   ],
   slips: {
     'part-minus-whole': {
-      hint: 'That take-away fact starts with a part. A part is too small! Which seed has enough to take from?',
+      hint: 'We take away from the whole, not from a part. Which seed is the whole?',
       description: 'Subtracting from a part instead of from the whole',
       activity:
         'Put out 3 crackers and ask your child to hand you 8. Why not? Now put out 8 and ask for 3. Say the number sentence together.',
     },
     'whole-as-addend': {
-      hint: 'That adding fact adds on to the whole, so it makes too much. Which two seeds are the parts?',
+      hint: 'We add the parts to make the whole. Which two seeds are the parts?',
       description: 'Adding the whole to one of its parts',
       activity:
         'Put 3 grapes on one plate and 5 on another, then tip both into a bowl. Which numbers were the parts, and which is the whole?',

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AnimatedView } from '../../components/AnimatedView';
 import { palette, radii } from '../../styles/theme';
 import { Box } from '../kit/Box';
-import { createCenteredFrame, type Point } from '../kit/geometry';
+import { createCenteredFrame, getFrameStyle, type Point } from '../kit/geometry';
 import { getPolygonArea, isNearlyEqual } from '../kit/polygon';
 import { useSceneState } from '../kit/SceneContext';
 import { SceneText } from '../kit/SceneText';
@@ -12,8 +13,9 @@ import { spellFraction } from './model';
 import { getCentroid, haveEqualAreas, listSlices, type Pizza } from './pizza';
 import { PICTURE_SIZE_RATIO, PizzaPicture } from './PizzaPicture';
 
-const SERVED_SCALE = 0.3;
-export const SERVE_DELAY_MS = 600;
+const SERVED_SCALE = 0.28;
+const SERVE_DURATION_MS = 320;
+export const SERVE_DELAY_MS = 250;
 /** How far slices move apart, as a fraction of their centroid's distance from the centre. */
 const SPREAD = { resting: 0.03, inspected: 0.18 };
 
@@ -31,6 +33,21 @@ function listCaptions(slices: Point[][], denominator: number): (string | null)[]
     if (isNearlyEqual(area, Math.max(...areas))) return 'big';
     return isNearlyEqual(area, Math.min(...areas)) ? 'small' : null;
   });
+}
+
+/** The name of each guest's share, under the slice once it has arrived. */
+export function ShareNames({ guestPoints }: { guestPoints: Point[] }): ReactNode {
+  const name = spellFraction({ numerator: 1, denominator: guestPoints.length }).replace(' ', '\n');
+  return guestPoints.map(({ x, y }) => (
+    <AnimatedView
+      key={x}
+      animation="fadeIn"
+      delayMs={SERVE_DELAY_MS}
+      style={[getFrameStyle(createCenteredFrame({ x, y: y + 54 }, 62, 42)), styles.caption]}
+    >
+      <SceneText size={16}>{name}</SceneText>
+    </AnimatedView>
+  ));
 }
 
 function offsetPoint(origin: Point, centroid: Point, factor: number): Point {
@@ -62,7 +79,7 @@ export function BoardSlices({
   const isServed = useSceneState().phase === 'right';
   const slices = listSlices(pizza);
   const supportCaptions = hasSupport && slices.length > 1 ? listSliceNumbers(slices) : [];
-  const captions = isInspected || isServed ? listCaptions(slices, guestPoints.length) : supportCaptions;
+  const captions = isInspected ? listCaptions(slices, guestPoints.length) : supportCaptions;
   const spread = isInspected ? SPREAD.inspected : SPREAD.resting;
   const size = BOARD_PIZZA_RADIUS * PICTURE_SIZE_RATIO;
   return slices.map((slice, index) => {
@@ -71,14 +88,14 @@ export function BoardSlices({
     const pictureCenter = guestPoint
       ? offsetPoint(guestPoint, centroid, -SERVED_SCALE)
       : offsetPoint(center, centroid, spread);
-    const caption = captions[index] ?? null;
+    const caption = isServed ? null : (captions[index] ?? null);
     return (
       <Tween
         key={index}
         frame={createCenteredFrame(pictureCenter, size)}
         scale={isServed ? SERVED_SCALE : 1}
         delayMs={isServed ? SERVE_DELAY_MS : 0}
-        durationMs={isServed ? 450 : 200}
+        durationMs={isServed ? SERVE_DURATION_MS : 200}
         style={styles.slice}
       >
         <PizzaPicture
@@ -90,7 +107,7 @@ export function BoardSlices({
         {caption !== null && (
           <Box frame={createCenteredFrame(offsetPoint({ x: size / 2, y: size / 2 }, centroid, 1), 70, 40)}>
             <View style={styles.caption}>
-              <SceneText size={14}>{caption}</SceneText>
+              <SceneText size={16}>{caption}</SceneText>
             </View>
           </Box>
         )}

@@ -22,7 +22,7 @@ import { useSceneLayout } from '../kit/Stage';
 import { useDelayedSoundEffect } from '../kit/useDelayedSoundEffect';
 import { useSoundEffect } from '../kit/useSoundEffect';
 import type { SceneProps } from '../types';
-import { BoardSlices, SERVE_DELAY_MS } from './BoardSlices';
+import { BoardSlices, SERVE_DELAY_MS, ShareNames } from './BoardSlices';
 import { Cutter } from './Cutter';
 import { Guest } from './Guest';
 import { convertToPizzaPoint, getCuttingFrame, getRowCenterX, getTableTop } from './layout';
@@ -31,7 +31,6 @@ import {
   describePizza,
   EMPTY_MOVE,
   getPluralShareName,
-  spellFraction,
   type CutData,
   type FractionsData,
   type FractionsMove,
@@ -65,7 +64,7 @@ export function CuttingBoard({ data, item, itemIndex, move, phase, focus, onChan
   const tableTop = getTableTop(sceneHeight);
   const guestPoints = createRange(denominator).map((index) => ({
     x: getRowCenterX(index, denominator, 72) + GUEST_OFFSET_X,
-    y: tableTop + 4,
+    y: tableTop + 24,
   }));
   const label = `A ${shape} pizza: ${describePizza(pizza)}`;
   const isInspected = phase === 'wrong' || focus === 'shares';
@@ -104,11 +103,11 @@ export function CuttingBoard({ data, item, itemIndex, move, phase, focus, onChan
       ))}
       <Picture source={board} style={getFrameStyle(createCenteredFrame(center, 340, 250))} />
       {phase === 'right' && (
-        <Box frame={createCenteredFrame(center, 220)}>
+        <Box frame={createCenteredFrame({ x: center.x, y: center.y + 40 }, 220)}>
           <SceneText
             size={26}
             color={palette.white}
-          >{`${spellFraction({ numerator: denominator, denominator })}\nmake one whole!`}</SceneText>
+          >{`${denominator} ${getPluralShareName(denominator)}\nmake 1 whole!`}</SceneText>
         </Box>
       )}
       <BoardSlices
@@ -118,7 +117,8 @@ export function CuttingBoard({ data, item, itemIndex, move, phase, focus, onChan
         isInspected={isInspected}
         hasSupport={item.hasSupport}
       />
-      {exampleCuts && (
+      {phase === 'right' && <ShareNames guestPoints={guestPoints} />}
+      {exampleCuts && phase !== 'right' && (
         <Box
           frame={{ x: 1, y: center.y - 44, width: 61, height: 88 }}
           label={`Card: ${describePizza({ shape, cuts: exampleCuts, toppedIndices: [] })}, ${describeCutDirections(exampleCuts)}`}

@@ -1,8 +1,9 @@
 import { useId, type ReactNode } from 'react';
-import Svg, { ClipPath, Defs, G, Path } from 'react-native-svg';
+import { ClipPath, Defs, G, Path } from 'react-native-svg';
 import { createRange } from '../../engine/arrays';
 import type { Point } from '../kit/geometry';
 import { formatCirclesPath, formatPolygonPath, getCirclePoint, scalePoints } from '../kit/polygon';
+import { SceneSvg } from '../kit/SceneSvg';
 import { getHalfHeight, getOutline, type PizzaShape } from './pizza';
 
 /** SVG units per pizza unit. */
@@ -82,7 +83,7 @@ export function PizzaPicture({ shape, slices, toppedSlices, radius }: PizzaPictu
   const clipKey = `${slicesPath}/${toppedPath}`;
   const size = radius * PICTURE_SIZE_RATIO;
   return (
-    <Svg key={clipKey} width={size} height={size} viewBox="-104 -104 208 208">
+    <SceneSvg key={clipKey} width={size} height={size} viewBox="-104 -104 208 208">
       <Defs>
         <ClipPath id={`${id}slices`}>
           <Path d={slicesPath} />
@@ -116,6 +117,6 @@ export function PizzaPicture({ shape, slices, toppedSlices, radius }: PizzaPictu
         strokeWidth={(2 * UNIT) / radius}
         strokeLinejoin="round"
       />
-    </Svg>
+    </SceneSvg>
   );
 }

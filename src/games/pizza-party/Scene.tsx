@@ -50,4 +50,4 @@ function Scene(props: SceneProps<FractionsData, FractionsMove>): ReactNode {
   );
 }
 
-export const view: GameView<FractionsData, FractionsMove> = { Scene, backdrop, playOutMs: 1900 };
+export const view: GameView<FractionsData, FractionsMove> = { Scene, backdrop, playOutMs: 1500 };

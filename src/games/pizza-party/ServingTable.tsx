@@ -30,17 +30,23 @@ import { PizzaPicture } from './PizzaPicture';
 
 const PIZZA_SIZE = 86;
 const PLATE_PITCH = 118;
-const PIECE_COUNT_FRAME = { x: 12, y: PIZZA_SIZE - 4, width: 62, height: 17 };
+const PIECE_COUNT_FRAME = { x: 7, y: PIZZA_SIZE - 6, width: 72, height: 20 };
 
 function ClosedBox({ pizza }: { pizza: Pizza }): ReactNode {
   const fraction = getToppedFraction(pizza);
   return (
     <>
       <Picture source={pizzaBox} style={StyleSheet.absoluteFill} />
-      <SceneText size={18}>{fraction.numerator}</SceneText>
+      <SceneText size={19} style={styles.fractionTerm}>
+        {fraction.numerator}
+      </SceneText>
       <View style={styles.fractionBar} />
-      <SceneText size={18}>{fraction.denominator}</SceneText>
-      <SceneText size={12}>{spellFraction(fraction)}</SceneText>
+      <SceneText size={19} style={styles.fractionTerm}>
+        {fraction.denominator}
+      </SceneText>
+      <SceneText size={16} style={styles.fractionName}>
+        {spellFraction(fraction).replace(' ', '\n')}
+      </SceneText>
     </>
   );
 }
@@ -146,7 +152,7 @@ export function ServingTable({ data, item, itemIndex, move, phase, onChange }: P
             {isClosed ? <ClosedBox pizza={pizza} /> : <OpenPizza pizza={pizza} isFromBox={isBoxed} />}
             {item.hasSupport && !isBoxed && (
               <Box frame={PIECE_COUNT_FRAME} style={styles.card}>
-                <SceneText size={13}>{`${listSlices(pizza).length} pieces`}</SceneText>
+                <SceneText size={15}>{`${listSlices(pizza).length} pieces`}</SceneText>
               </Box>
             )}
           </GlidingDraggable>
@@ -163,5 +169,7 @@ export function ServingTable({ data, item, itemIndex, move, phase, onChange }: P
 
 const styles = StyleSheet.create({
   card: { borderRadius: radii.small, backgroundColor: palette.white, boxShadow: shadows.raised },
+  fractionTerm: { lineHeight: 21 },
+  fractionName: { lineHeight: 17 },
   fractionBar: { width: 22, height: 2, backgroundColor: palette.ink },
 });

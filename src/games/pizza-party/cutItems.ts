@@ -22,7 +22,7 @@ function createCutSteps(denominator: number, cuts: Segment[]): Step<FractionsMov
       move: EMPTY_MOVE,
     },
     {
-      text: `Use the dots to space the cuts evenly. Each piece is ${spellFraction({ numerator: 1, denominator })} of the pizza.`,
+      text: `Make the pieces the same size. Each piece is ${spellFraction({ numerator: 1, denominator })} of the pizza.`,
       move: { ...EMPTY_MOVE, cuts },
       focus: 'shares',
     },

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 import { splash } from '../../assets/art/sky-drop';
 import { Picture } from '../../components/Picture';
 import { palette, radii } from '../../styles/theme';
@@ -10,6 +10,7 @@ import { DragArea } from '../kit/DragArea';
 import { clampValue, MESSAGE_CLEARANCE, SCENE_WIDTH, type Point } from '../kit/geometry';
 import { GuideHand } from '../kit/GuideHand';
 import { SceneButton } from '../kit/SceneButton';
+import { SceneSvg } from '../kit/SceneSvg';
 import { useSceneLayout } from '../kit/Stage';
 import { Tween } from '../kit/Tween';
 import { useDelayedSoundEffect } from '../kit/useDelayedSoundEffect';
@@ -40,7 +41,7 @@ function AimMarker({ top, lineY, width, isVisible }: AimMarkerProps): ReactNode 
       opacity={isVisible ? 1 : 0}
       durationMs={140}
     >
-      <Svg width={width} height={height}>
+      <SceneSvg width={width} height={height}>
         <Path
           d={`M${width / 2} 6V${ringTop}`}
           stroke={palette.accentEdge}
@@ -48,7 +49,7 @@ function AimMarker({ top, lineY, width, isVisible }: AimMarkerProps): ReactNode 
           strokeLinecap="round"
           strokeDasharray="1 10"
         />
-      </Svg>
+      </SceneSvg>
       <Box frame={{ x: 0, y: ringTop, width, height: 44 }} style={styles.ring} />
     </Tween>
   );

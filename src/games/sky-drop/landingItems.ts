@@ -45,7 +45,7 @@ function listCountingSteps(
   return [
     { text: opening, move: { ...EMPTY_MOVE, aimedValue: origin } },
     {
-      text: `Each hop is worth ${line.step}. Count ${direction} from ${origin}: ${formatHopEnds(origin, hops)}.`,
+      text: `Each hop is worth ${line.step}. Start at ${origin} and count ${direction}: ${formatHopEnds(origin, hops)}.`,
       move: finalMove,
     },
     { text: conclusion, move: finalMove, focus: 'landing' },

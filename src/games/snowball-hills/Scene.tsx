@@ -168,4 +168,4 @@ const styles = StyleSheet.create({
   wrongDistanceBar: { backgroundColor: palette.wrong },
 });
 
-export const view: GameView<RoundingData, RoundingMove> = { Scene, backdrop, playOutMs: 1600 };
+export const view: GameView<RoundingData, RoundingMove> = { Scene, backdrop, playOutMs: 1500 };

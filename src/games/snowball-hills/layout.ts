@@ -9,8 +9,8 @@ export const SNOWBALL_RADIUS = 21;
 export const HILL_ART = { width: 540, headroom: 24, depth: 90 };
 /** From the valley floors down to the number line. */
 export const AXIS_OFFSET = 13;
-export const FALL_DURATION_MS = 380;
-export const ROLL_DURATION_MS = 520;
+export const FALL_DURATION_MS = 330;
+export const ROLL_DURATION_MS = 470;
 
 /** From the bottom of the scene to the valley floors of the front range. */
 const FRONT_ELEVATION = 142;

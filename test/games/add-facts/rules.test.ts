@@ -1,6 +1,6 @@
 import { createRange } from '../../../src/engine/arrays';
 import { BELT_COIN_SIZE, getBeltLayout, getBeltPoint } from '../../../src/games/coin-dash/layout';
-import { grabCoin } from '../../../src/games/coin-dash/model';
+import { formatFact, grabCoin } from '../../../src/games/coin-dash/model';
 import { rules } from '../../../src/games/coin-dash/rules';
 import { computeLamps } from '../../../src/games/coin-dash/tenFrames';
 import { MESSAGE_CLEARANCE, SCENE_WIDTH } from '../../../src/games/kit/geometry';
@@ -10,6 +10,11 @@ const coins = createRange(8, 2);
 const missingAddend = { terms: [8, null, 13], coins };
 
 describe('add-facts', () => {
+  test('a subtraction item shows its fact as a subtraction', () => {
+    const subtraction = { ...missingAddend, isSubtraction: true };
+    expect(formatFact(subtraction, { grabbedCoins: [null, 5, null] })).toBe('13 − 8 = 5');
+  });
+
   test.each([
     [6, 'off-by-one'],
     [2, 'stopped-at-ten'],

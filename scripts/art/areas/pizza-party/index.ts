@@ -79,7 +79,7 @@ const pizzaBox = createSvg(
   86,
   86,
   `<rect x="2" y="2" width="82" height="82" rx="7" fill="#FFF6DD" stroke="#B9783C" stroke-width="2.5"/>
-  <path d="M8 7.5h70M8 79h70" stroke="#F0564F" stroke-width="4" stroke-dasharray="6.4" stroke-linecap="butt"/>${drawScenery('tomato', 17, 42, 16)}${drawScenery('herb', 69, 42, 16)}`,
+  <path d="M7.5 8v70M78.5 8v70" stroke="#F0564F" stroke-width="4" stroke-dasharray="6.4" stroke-linecap="butt"/>${drawScenery('tomato', 21, 32, 15)}${drawScenery('herb', 65, 32, 15)}`,
 );
 
 const cutter = createSvg(

@@ -18,7 +18,7 @@ const backdrop = createBackdrop(`
   <path d="M330 622q30-34 52-22q30-52 62-22q20-6 46 44z" fill="#86CDB6"/>
   <rect y="620" width="480" height="300" fill="url(#sea)"/>
   ${drawScenery('palm-tree', 78, 614, 58)}${drawScenery('palm-tree', 36, 616, 72)}<path d="M-10 626q70-34 150 0z" fill="#FBE3A1"/>
-  ${drawScenery('sailboat', 322, 626, 30)}
+  ${drawScenery('sailboat', 176, 618, 24)}
   ${drawRepeated(26, (index) => `<path d="M${(index * 113) % 470} ${634 + ((index * 37) % 104)}q6 4 12 0q6 4 12 0" fill="none" stroke="#fff" stroke-width="1.8" opacity=".45"/>`)}
   <path d="M0 738${'q20 10 40 0'.repeat(12)}V920H0z" fill="#0F6FB5" opacity=".22"/>
   ${drawRepeated(5, (index) => `<path d="M${50 + index * 100} 744h26l-30 150h-56z" fill="#fff" opacity=".07"/>`)}

@@ -161,7 +161,7 @@ export function createTenTensItem(target: number): Content {
   const item = createHundredsShortItem(target);
   return {
     ...item,
-    text: `Build ${target} with tens.\nFuse them into a hundred!`,
+    text: `Build ${target} with tens.\nFuse 10 into a hundred!`,
     data: { ...item.data, requiresFusing: true },
   };
 }

@@ -18,7 +18,7 @@ import { listColumnDigits, listPendingCounts } from './site';
 const WAGON_SIZE = { width: 108, height: 80 };
 const BODY_FRAME = { x: 0, y: 40, width: 108, height: 40 };
 const CARGO_WIDTH = 96;
-const UNIT_SIZES: Record<Place, number> = { hundreds: 3.8, tens: 3.8, ones: 13 };
+const UNIT_SIZES: Record<Place, number> = { hundreds: 3.8, tens: 3.8, ones: 9 };
 
 export function getWagonFrame(bayFrame: Frame): Frame {
   return {
@@ -99,10 +99,10 @@ export function Wagon({ data, move, place, bayFrame, onTransfer }: WagonProps): 
           )}
         </Box>
         {queuedCounts.length > 0 && (
-          <Box frame={{ x: 16, y: 70, width: 76, height: 17 }} style={styles.queueBadge}>
+          <Box frame={{ x: 10, y: 70, width: 88, height: 19 }} style={styles.queueBadge}>
             <SceneText
               font="heading"
-              size={13}
+              size={15}
             >{`then ${queuedCounts.map((count) => count * PLACE_VALUES[place]).join(', ')}`}</SceneText>
           </Box>
         )}
