@@ -1,6 +1,7 @@
 import { parseNumbers } from '../games/gameSpec';
 import { expect, test } from './support/fixtures';
-import { openControl } from './support/openControl';
+import { openQuestion } from './support/questionFinder';
+import { pauseClock } from './support/roundPlayer';
 
 /** The position of a numeral, in fractions of the dial's frame. */
 function getNumeralPoint(numeral: number) {
@@ -9,7 +10,8 @@ function getNumeralPoint(numeral: number) {
 }
 
 test('dragging the minute hand a turn and a quarter carries the hour hand along', async ({ page }) => {
-  const driver = await openControl(page, 'time', /^Turn the hands/);
+  const driver = await openQuestion(page, 'time', 1, /^The train/);
+  await pauseClock(page);
   const clock = page.getByLabel(/^Clock:/);
   const [startHour] = parseNumbers(await clock.getAttribute('aria-label'));
 
@@ -21,7 +23,8 @@ test('dragging the minute hand a turn and a quarter carries the hour hand along'
 });
 
 test('swiping up the minute wheel rolls it several steps', async ({ page }) => {
-  const driver = await openControl(page, 'time', /^Board minute/);
+  const driver = await openQuestion(page, 'time', 1, /^What time/);
+  await pauseClock(page);
 
   await driver.touchPath(/^Board minute/, [
     { x: 0.5, y: 0.85 },
@@ -32,7 +35,8 @@ test('swiping up the minute wheel rolls it several steps', async ({ page }) => {
 });
 
 test('the buzzer ends an item that is left alone', async ({ page }) => {
-  await openControl(page, 'time', /^Go!/);
+  await openQuestion(page, 'time', 1, /^What time/);
+  await pauseClock(page);
 
   await expect(async () => {
     await page.clock.fastForward(21_000);

@@ -1,8 +1,10 @@
 import { expect, test } from './support/fixtures';
-import { openControl } from './support/openControl';
+import { openQuestion } from './support/questionFinder';
+import { pauseClock } from './support/roundPlayer';
 
 test('the belt carries its coins along, and moves on after a tap', async ({ page }) => {
-  const driver = await openControl(page, 'coins', 'Save!');
+  const driver = await openQuestion(page, 'coins', 1, /^Save/);
+  await pauseClock(page);
   const coin = page.getByLabel('Add a penny').first();
   await driver.tapElement('Add a penny');
   const initialBounds = await coin.boundingBox();
@@ -14,7 +16,8 @@ test('the belt carries its coins along, and moves on after a tap', async ({ page
 
 test('with Reduce Motion on, a coin flicked off the belt lands in the bank', async ({ page }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
-  const driver = await openControl(page, 'coins', 'Save!');
+  const driver = await openQuestion(page, 'coins', 1, /^Save/);
+  await pauseClock(page);
 
   await driver.dragElement('Add a nickel', /^Piggy bank/);
 
