@@ -3,6 +3,7 @@ import { StyleSheet, Text, View, type StyleProp, type ViewStyle } from 'react-na
 import { fonts, palette, radii } from '../styles/theme';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+import { useStableCallback } from './useStableCallback';
 
 const KEY_HEIGHT = 62;
 const KEY_GAP = 5;
@@ -18,8 +19,11 @@ export interface KeypadProps {
 }
 
 export function Keypad({ value, maxLength, onChange, onSubmit, style }: KeypadProps): ReactNode {
-  const appendDigit = (digit: string): void =>
-    onChange((value === '0' ? digit : value + digit).slice(0, maxLength));
+  const appendDigit = useStableCallback((digit: string) =>
+    onChange((value === '0' ? digit : value + digit).slice(0, maxLength)),
+  );
+  const eraseDigit = useStableCallback(() => onChange(value.slice(0, -1)));
+  const submitValue = useStableCallback(onSubmit);
   const renderDigits = (digits: string): ReactNode =>
     [...digits].map((digit) => (
       <Touchable key={digit} label={digit} onPress={() => appendDigit(digit)} style={styles.key}>
@@ -35,7 +39,7 @@ export function Keypad({ value, maxLength, onChange, onSubmit, style }: KeypadPr
         <Touchable
           label="Erase"
           soundEffect="undo"
-          onPress={() => onChange(value.slice(0, -1))}
+          onPress={eraseDigit}
           style={[styles.key, styles.eraseKey]}
         >
           <Icon name="backspace" color={palette.ink} size={28} />
@@ -43,7 +47,12 @@ export function Keypad({ value, maxLength, onChange, onSubmit, style }: KeypadPr
       </View>
       <View style={styles.row}>
         {renderDigits('67890')}
-        <Touchable label="Enter" soundEffect={null} onPress={onSubmit} style={[styles.key, styles.submitKey]}>
+        <Touchable
+          label="Enter"
+          soundEffect={null}
+          onPress={submitValue}
+          style={[styles.key, styles.submitKey]}
+        >
           <Icon name="checkmark-sharp" color={palette.ink} size={36} />
         </Touchable>
       </View>

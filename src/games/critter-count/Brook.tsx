@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { berryLeaf, brook, bunchLeaf } from '../../assets/art/critter-count';
 import { Picture } from '../../components/Picture';
+import { useStableCallback } from '../../components/useStableCallback';
 import { formatCount } from '../../engine/words';
 import { getCenter, getFrameStyle } from '../kit/geometry';
 import { GuideHand } from '../kit/GuideHand';
@@ -18,8 +19,10 @@ const LEAF_SIZE = { width: 84, height: 56 };
 
 /** Leaves that drift by with one berry or five, for the child to catch. */
 export function Brook({ onCatch }: { onCatch(berryCount: number): void }): ReactNode {
-  const frame = getBrookFrame(useSceneLayout().sceneHeight);
+  const { sceneHeight } = useSceneLayout();
   const seconds = useRoamingSeconds(true);
+  const catchBerries = useStableCallback(onCatch);
+  const frame = getBrookFrame(sceneHeight);
   return (
     <>
       <Picture source={brook} style={getFrameStyle({ x: -90, y: frame.y - 5, width: 540, height: 72 })} />
@@ -29,9 +32,9 @@ export function Brook({ onCatch }: { onCatch(berryCount: number): void }): React
           label={`Catch ${formatCount(berryCount, 'berry', 'berries')}`}
           route={createLaneRoute(index, LEAVES.length, frame)}
           seconds={seconds}
-          onTap={() => onCatch(berryCount)}
+          onTap={() => catchBerries(berryCount)}
           onDrop={() => {
-            onCatch(berryCount);
+            catchBerries(berryCount);
             return false;
           }}
         >

@@ -18,6 +18,7 @@ import { getBrookFrame, listBerryTargets, type GraphLayout } from './layout';
 import { countSegmentRows, type GraphData } from './model';
 
 const FLIGHT_MS = 520;
+const FLIGHT_STAGGER_MS = 15;
 const EATING_DELAY_MS = 1150;
 const BERRY_SIZE = 26;
 const LOADED_BERRY_SCALE = 0.62;
@@ -36,6 +37,33 @@ function getReaction(excessCount: number): string {
   return excessCount < 0 ? 'Still hungry!' : 'Too many!';
 }
 
+interface BerryProps extends Point {
+  index: number;
+  /** The y from which the berry drops into the catapult on mount. */
+  originY: number;
+  isFlung: boolean;
+  isEaten: boolean;
+}
+
+function Berry({ x, y, index, originY, isFlung, isEaten }: BerryProps): ReactNode {
+  const isFlying = isFlung && !isEaten;
+  return (
+    <Tween
+      frame={createCenteredFrame({ x, y }, BERRY_SIZE)}
+      from={{ y: originY, scale: 1.3 }}
+      scale={isFlung ? 1 : LOADED_BERRY_SCALE}
+      rotation={isFlung ? 360 : 0}
+      opacity={isEaten ? 0 : 1}
+      durationMs={isFlying ? FLIGHT_MS : 220}
+      delayMs={isFlying ? index * FLIGHT_STAGGER_MS : 0}
+      easing="overshoot"
+      style={styles.berry}
+    >
+      <Picture source={berry} size={BERRY_SIZE} />
+    </Tween>
+  );
+}
+
 interface CatapultProps {
   data: GraphData;
   layout: GraphLayout;
@@ -43,7 +71,7 @@ interface CatapultProps {
   onUnload(): void;
 }
 
-/** Holds the caught berries, and flings one onto each row in question: too few leave rows bare, and extras fall into the brook. */
+/** Holds the caught berries, and flings one onto each row in question: too few leave rows bare, and too many fall into the brook. */
 export function Catapult({ data, layout, berryCount, onUnload }: CatapultProps): ReactNode {
   const { sceneHeight } = useSceneLayout();
   const { phase } = useSceneState();
@@ -82,23 +110,14 @@ export function Catapult({ data, layout, berryCount, onUnload }: CatapultProps):
       />
       <Box frame={{ x: 0, y: 0, width: brookFrame.width, height: sceneHeight }}>
         {createRange(berryCount).map((index) => (
-          <Tween
+          <Berry
             key={index}
-            frame={createCenteredFrame(
-              isFlung ? getElement(targets, index) : getLoadedCenter(frame, index),
-              BERRY_SIZE,
-            )}
-            from={{ y: brookFrame.y, scale: 1.3 }}
-            scale={isFlung ? 1 : LOADED_BERRY_SCALE}
-            rotation={isFlung ? 360 : 0}
-            opacity={isEaten ? 0 : 1}
-            durationMs={isFlung && !isEaten ? FLIGHT_MS : 220}
-            delayMs={isFlung ? index * 25 : 0}
-            easing="overshoot"
-            style={styles.berry}
-          >
-            <Picture source={berry} size={BERRY_SIZE} />
-          </Tween>
+            {...(isFlung ? getElement(targets, index) : getLoadedCenter(frame, index))}
+            index={index}
+            originY={brookFrame.y}
+            isFlung={isFlung}
+            isEaten={isEaten}
+          />
         ))}
       </Box>
       {isJudged && (

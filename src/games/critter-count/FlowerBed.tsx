@@ -16,36 +16,30 @@ function getFlowerX(index: number): number {
   return 22 + index * 35;
 }
 
+function Flower({ index, hasBloomed }: { index: number; hasBloomed: boolean }): ReactNode {
+  const size = hasBloomed ? 50 : 22;
+  return (
+    <AnimatedView
+      animation={hasBloomed ? 'popIn' : null}
+      style={getFrameStyle({ x: getFlowerX(index) - size / 2, y: SOIL_Y - size, width: size, height: size })}
+    >
+      <Picture source={hasBloomed ? getElement(FLOWERS, index % FLOWERS.length) : seedling} size={size} />
+    </AnimatedView>
+  );
+}
+
 /** The round's trace: a seedling blooms for each solved item, and the butterfly moves on. It stays above `bottomY`. */
 export function FlowerBed({ solvedCount, bottomY }: { solvedCount: number; bottomY: number }): ReactNode {
   return (
     <Tween frame={{ x: 0, y: Math.min(0, bottomY - SOIL_Y), width: SCENE_WIDTH, height: SOIL_Y }}>
       <Picture source={fence} style={getFrameStyle(FENCE_FRAME)} />
-      {createRange(ROUND_ITEM_COUNT).map((index) => {
-        const hasBloomed = index < solvedCount;
-        const size = hasBloomed ? 50 : 22;
-        return (
-          <AnimatedView
-            key={index}
-            animation={hasBloomed ? 'popIn' : null}
-            style={getFrameStyle({
-              x: getFlowerX(index) - size / 2,
-              y: SOIL_Y - size,
-              width: size,
-              height: size,
-            })}
-          >
-            <Picture
-              source={hasBloomed ? getElement(FLOWERS, index % FLOWERS.length) : seedling}
-              size={size}
-            />
-          </AnimatedView>
-        );
-      })}
+      {createRange(ROUND_ITEM_COUNT).map((index) => (
+        <Flower key={index} index={index} hasBloomed={index < solvedCount} />
+      ))}
       <Tween
         frame={{
           x: getFlowerX(Math.min(solvedCount, ROUND_ITEM_COUNT - 1)) - 16,
-          y: 12,
+          y: 24,
           width: 32,
           height: 32,
         }}

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 import { garland } from '../../assets/art/critter-count';
 import { Picture } from '../../components/Picture';
 import { createRange } from '../../engine/arrays';
 import { palette, radii } from '../../styles/theme';
 import { Box } from '../kit/Box';
-import { getFrameStyle, SCENE_WIDTH, type Frame } from '../kit/geometry';
+import { getFrameStyle, SCENE_WIDTH } from '../kit/geometry';
+import { SceneSvg } from '../kit/SceneSvg';
 import { SceneText } from '../kit/SceneText';
 import { getColumnFrame, getValueY, type GraphLayout } from './layout';
 import type { Column, GraphData } from './model';
@@ -17,17 +18,26 @@ const WOOD_COLOR = '#8A5426';
 const TITLE = { width: 150, height: 24 };
 const POST_COLOR = '#F0CB8E';
 
-function ColumnSign({
-  column: { species, inches },
-  frame,
-  tallyCount,
-  hasPicture,
-}: {
+interface ColumnSignProps {
   column: Column;
-  frame: Frame;
+  columnIndex: number;
+  layout: GraphLayout;
   tallyCount: number;
   hasPicture: boolean;
-}): ReactNode {
+}
+
+function ColumnSign({
+  column: { species, inches },
+  columnIndex,
+  layout,
+  tallyCount,
+  hasPicture,
+}: ColumnSignProps): ReactNode {
+  const frame = {
+    ...getColumnFrame(layout, columnIndex),
+    y: getValueY(layout, 0) + 1,
+    height: layout.footerHeight - 3,
+  };
   if (inches !== undefined) {
     return (
       <SceneText size={20} style={getFrameStyle({ ...frame, y: frame.y + 6, height: 25 })}>
@@ -38,7 +48,7 @@ function ColumnSign({
   return (
     <Box frame={frame} label={tallyCount > 0 ? `Tally for ${species}s: ${tallyCount}` : undefined}>
       <View style={styles.signRow}>
-        {hasPicture && <Picture source={SPECIES_ART[species].picture} size={26} />}
+        {hasPicture && <Picture source={SPECIES_ART[species].picture} size={22} />}
         <SceneText font="heading" size={hasPicture ? 12 : 15}>{`${species}s`}</SceneText>
       </View>
       {tallyCount > 0 && <TallyMarks count={tallyCount} />}
@@ -95,7 +105,7 @@ export function GraphBoard({
         </SceneText>
       </Box>
       <Box frame={board}>
-        <Svg
+        <SceneSvg
           width={board.width}
           height={board.height}
           viewBox={`${board.x} ${board.y} ${board.width} ${board.height}`}
@@ -109,7 +119,7 @@ export function GraphBoard({
             strokeWidth={2.5}
             strokeLinecap="round"
           />
-        </Svg>
+        </SceneSvg>
       </Box>
       {graphType === 'bar' &&
         createRange(rowCount + 1).map((value) => (
@@ -128,7 +138,8 @@ export function GraphBoard({
         <ColumnSign
           key={index}
           column={column}
-          frame={{ ...getColumnFrame(layout, index), y: baselineY + 1, height: footerHeight - 3 }}
+          columnIndex={index}
+          layout={layout}
           tallyCount={tallyCounts?.[index] ?? 0}
           hasPicture={graphType === 'picture'}
         />

@@ -1,7 +1,8 @@
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { AnimationName } from '../../components/animations';
 import { Icon } from '../../components/Icon';
+import { useStableCallback } from '../../components/useStableCallback';
 import { createRange, getElement } from '../../engine/arrays';
 import { palette, radii } from '../../styles/theme';
 import { Box } from '../kit/Box';
@@ -16,14 +17,12 @@ const REACTIONS: Partial<Record<Phase, AnimationName>> = { right: 'jump', wrong:
 
 function listEntries(
   { task, columns, critters }: GraphData,
-  move: GraphMove,
   columnIndex: number,
+  critterIndices: number[],
 ): Species[] {
   const { species, count } = getElement(columns, columnIndex);
   if (task === 'read') return createRange(count).map(() => species);
-  return getElement(move.caughtCritters, columnIndex).map(
-    (index) => getElement(columns, getElement(critters, index).columnIndex).species,
-  );
+  return critterIndices.map((index) => getElement(columns, getElement(critters, index).columnIndex).species);
 }
 
 interface GraphColumnsProps {
@@ -36,6 +35,87 @@ interface GraphColumnsProps {
   onPress(columnIndex: number): void;
 }
 
+interface GraphColumnProps extends Omit<GraphColumnsProps, 'move' | 'focus'> {
+  columnIndex: number;
+  barHeight: number;
+  critterIndices: number[];
+  reaction: AnimationName | null;
+  isValueShown: boolean;
+  isOpen: boolean;
+  isFocused: boolean;
+  isWrong: boolean;
+}
+
+function GraphColumn({
+  data,
+  layout,
+  hasSupport,
+  columnIndex,
+  barHeight,
+  critterIndices,
+  reaction,
+  isValueShown,
+  isOpen,
+  isFocused,
+  isWrong,
+  onPull,
+  onPress,
+}: GraphColumnProps): ReactNode {
+  const column = getElement(data.columns, columnIndex);
+  const frame = getColumnFrame(layout, columnIndex);
+  const isBar = data.graphType === 'bar';
+  const pullBar = isBarGiven(data, columnIndex) ? undefined : (height: number) => onPull(columnIndex, height);
+  const pressColumn = data.task === 'sort' ? () => onPress(columnIndex) : undefined;
+  return (
+    <>
+      {isBar ? (
+        <BarColumn
+          species={column.species}
+          columnIndex={columnIndex}
+          value={barHeight}
+          layout={layout}
+          isValueShown={isValueShown}
+          reaction={reaction}
+          onPull={pullBar}
+        />
+      ) : (
+        <StackColumn
+          column={column}
+          columnIndex={columnIndex}
+          entries={listEntries(data, columnIndex, critterIndices)}
+          layout={layout}
+          reaction={reaction}
+          isOpen={isOpen}
+          onPress={pressColumn}
+        />
+      )}
+      {isBar && barHeight > 0 && (isFocused || hasSupport) && (
+        <Box
+          frame={{
+            x: layout.plot.x - 3,
+            y: getValueY(layout, barHeight) - 1,
+            width: frame.x + frame.width - layout.plot.x - 5,
+            height: 2,
+          }}
+          style={styles.guideLine}
+        />
+      )}
+      {(isFocused || isWrong) && (
+        <Box
+          frame={{ ...frame, y: frame.y - 4, height: frame.height + layout.footerHeight + 2 }}
+          style={[styles.outline, isWrong && styles.wrongOutline]}
+        >
+          {isWrong && (
+            <Box frame={{ x: frame.width - 22, y: -12, width: 24, height: 24 }} style={styles.badge}>
+              <Icon name="close" color={palette.white} size={20} />
+            </Box>
+          )}
+        </Box>
+      )}
+    </>
+  );
+}
+
 export function GraphColumns({
   data,
   move,
@@ -46,61 +126,28 @@ export function GraphColumns({
   onPress,
 }: GraphColumnsProps): ReactNode {
   const { phase } = useSceneState();
-  return data.columns.map((column, index) => {
-    const frame = getColumnFrame(layout, index);
-    const value = getElement(move.barHeights, index);
-    const isFocused = focus === `column-${index}`;
-    const isWrong = phase === 'wrong' && isColumnWrong(data, move, index);
+  const handlePull = useStableCallback(onPull);
+  const handlePress = useStableCallback(onPress);
+  const isReviewing = phase === 'wrong' || phase === 'solution';
+  return data.columns.map((_, index) => {
     const isInvolved = data.task !== 'read' || data.segments.some(({ columnIndex }) => columnIndex === index);
-    const reaction = isInvolved ? (REACTIONS[phase] ?? null) : null;
-    const isBar = data.graphType === 'bar';
     return (
-      <Fragment key={index}>
-        {isBar ? (
-          <BarColumn
-            species={column.species}
-            columnIndex={index}
-            value={value}
-            layout={layout}
-            isValueShown={phase === 'right' || (phase !== 'asking' && !isBarGiven(data, index))}
-            reaction={reaction}
-            onPull={isBarGiven(data, index) ? undefined : (height) => onPull(index, height)}
-          />
-        ) : (
-          <StackColumn
-            column={column}
-            columnIndex={index}
-            entries={listEntries(data, move, index)}
-            layout={layout}
-            reaction={reaction}
-            isOpen={move.heldCritterIndex !== null}
-            onPress={data.task === 'sort' ? () => onPress(index) : undefined}
-          />
-        )}
-        {isBar && value > 0 && (isFocused || hasSupport) && (
-          <Box
-            frame={{
-              x: layout.plot.x - 3,
-              y: getValueY(layout, value) - 1,
-              width: frame.x + frame.width - layout.plot.x - 5,
-              height: 2,
-            }}
-            style={styles.guideLine}
-          />
-        )}
-        {(isFocused || isWrong) && (
-          <Box
-            frame={{ ...frame, y: frame.y - 4, height: frame.height + layout.footerHeight + 2 }}
-            style={[styles.outline, isWrong && styles.wrongOutline]}
-          >
-            {isWrong && (
-              <Box frame={{ x: frame.width - 22, y: -12, width: 24, height: 24 }} style={styles.badge}>
-                <Icon name="close" color={palette.white} size={20} />
-              </Box>
-            )}
-          </Box>
-        )}
-      </Fragment>
+      <GraphColumn
+        key={index}
+        data={data}
+        layout={layout}
+        hasSupport={hasSupport}
+        columnIndex={index}
+        barHeight={getElement(move.barHeights, index)}
+        critterIndices={getElement(move.caughtCritters, index)}
+        reaction={isInvolved ? (REACTIONS[phase] ?? null) : null}
+        isValueShown={phase === 'right' || (isReviewing && !isBarGiven(data, index))}
+        isOpen={move.heldCritterIndex !== null}
+        isFocused={focus === `column-${index}`}
+        isWrong={phase === 'wrong' && isColumnWrong(data, move, index)}
+        onPull={handlePull}
+        onPress={handlePress}
+      />
     );
   });
 }

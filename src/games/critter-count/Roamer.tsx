@@ -6,8 +6,8 @@ import Animated, {
   type DerivedValue,
 } from 'react-native-reanimated';
 import { AnimatedView } from '../../components/AnimatedView';
-import { Draggable } from '../kit/Draggable';
-import { getFrameStyle, type Point } from '../kit/geometry';
+import { Draggable, type DraggableProps } from '../kit/Draggable';
+import { getFrameStyle } from '../kit/geometry';
 import { useSceneState } from '../kit/SceneContext';
 import { useGameClock } from '../kit/useGameClock';
 import { CRITTER_SIZE, getRoutePose, type Route } from './roaming';
@@ -23,33 +23,24 @@ export function useRoamingSeconds(isRoaming: boolean): DerivedValue<number> {
   return useDerivedValue(() => elapsedMs.get() / 1000 / (timeScale ?? UNTIMED_TIME_SCALE));
 }
 
-interface RoamerProps {
-  label: string;
+interface RoamerProps extends Pick<DraggableProps, 'label' | 'onTap' | 'onDrop' | 'onHoldChange'> {
   route: Route;
   seconds: DerivedValue<number>;
-  onTouchChange?(isTouched: boolean): void;
-  onTap(): void;
-  onDrop(point: Point): boolean;
   /** Artwork that faces left. */
   children: ReactNode;
 }
 
 /** A piece that follows `route` and is caught by a tap or a drag. */
-export function Roamer({ route, seconds, onTouchChange, children, ...props }: RoamerProps): ReactNode {
+export function Roamer({ route, seconds, children, ...props }: RoamerProps): ReactNode {
   const positionStyle = useAnimatedStyle(() => {
     const { x, y } = getRoutePose(route, seconds.get());
     return { transform: [{ translateX: x }, { translateY: y }] };
   });
-  const facingStyle = useAnimatedStyle(() => ({
-    transform: [{ scaleX: getRoutePose(route, seconds.get()).isFacingRight ? -1 : 1 }],
-  }));
+  // Derived, so that facingStyle updates at a turn and not on every frame.
+  const scaleX = useDerivedValue(() => (getRoutePose(route, seconds.get()).isFacingRight ? -1 : 1));
+  const facingStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: scaleX.get() }] }));
   return (
-    <Animated.View
-      style={[getFrameStyle(ROAMER_FRAME), positionStyle]}
-      onTouchStart={() => onTouchChange?.(true)}
-      onTouchEnd={() => onTouchChange?.(false)}
-      onTouchCancel={() => onTouchChange?.(false)}
-    >
+    <Animated.View style={[getFrameStyle(ROAMER_FRAME), positionStyle]}>
       <Draggable frame={ROAMER_FRAME} {...props}>
         <Animated.View style={facingStyle}>
           <AnimatedView animation="sway">{children}</AnimatedView>

@@ -1,6 +1,7 @@
 import { Fragment, type ReactNode } from 'react';
 import { backdrop, net } from '../../assets/art/critter-count';
 import { Picture } from '../../components/Picture';
+import { useStableCallback } from '../../components/useStableCallback';
 import { getElement } from '../../engine/arrays';
 import { Box } from '../kit/Box';
 import { Burst } from '../kit/Burst';
@@ -28,6 +29,7 @@ import {
 } from './layout';
 import { Meadow } from './Meadow';
 import { MAX_BERRY_COUNT, placeCritter, releaseTopCritter, type GraphData, type GraphMove } from './model';
+import { createRoute, getStartCenter } from './roaming';
 import { TallyChart } from './Tally';
 import { WormBench } from './WormBench';
 
@@ -37,7 +39,9 @@ const PET = { width: 62, height: 74 };
 const NET_SIZE = 66;
 
 function Guide({ data, move, layout }: { data: GraphData; move: GraphMove; layout: GraphLayout }): ReactNode {
-  const meadowCenter = getCenter(getMeadowFrame(data, layout));
+  const critterCount = data.critters.length;
+  const middleRoute = createRoute(Math.floor(critterCount / 2), critterCount, getMeadowFrame(data, layout));
+  const critterCenter = getStartCenter(middleRoute);
   const { plot } = layout;
   const y = getValueY(layout, 0.5);
   if (move.heldCritterIndex !== null)
@@ -49,9 +53,9 @@ function Guide({ data, move, layout }: { data: GraphData; move: GraphMove; layou
       />
     );
   if (data.graphType === 'picture')
-    return <GuideHand controlId="critter-count/sort" from={meadowCenter} to={getCenter(plot)} />;
-  if (move.caughtCritters.flat().length < data.critters.length)
-    return <GuideHand controlId={`critter-count/catch-${data.graphType}`} from={meadowCenter} />;
+    return <GuideHand controlId="critter-count/sort" from={critterCenter} to={getCenter(plot)} />;
+  if (move.caughtCritters.flat().length < critterCount)
+    return <GuideHand controlId={`critter-count/catch-${data.graphType}`} from={critterCenter} />;
   if (data.task !== 'pull') return null;
   const { x } = getCenter(getColumnFrame(layout, data.missingColumnIndex ?? 0));
   return <GuideHand controlId="critter-count/pull" from={{ x, y }} to={{ x, y: plot.y }} />;
@@ -60,11 +64,12 @@ function Guide({ data, move, layout }: { data: GraphData; move: GraphMove; layou
 /** The graph, with whatever supplies its data above it. */
 function GraphArea({
   item: { data, hasSupport },
+  itemIndex,
   move,
   focus,
   layout,
   onChange,
-}: Pick<Props, 'item' | 'move' | 'focus' | 'onChange'> & { layout: GraphLayout }): ReactNode {
+}: Pick<Props, 'item' | 'itemIndex' | 'move' | 'focus' | 'onChange'> & { layout: GraphLayout }): ReactNode {
   const playEffect = useSoundEffect();
   const meadow = getMeadowFrame(data, layout);
   const { heldCritterIndex } = move;
@@ -124,16 +129,18 @@ function GraphArea({
         layout={layout}
         tallyCounts={data.task === 'pull' ? move.caughtCritters.map(({ length }) => length) : undefined}
       />
-      <GraphColumns
-        data={data}
-        move={move}
-        layout={layout}
-        focus={focus}
-        hasSupport={hasSupport}
-        onPull={pullBar}
-        onPress={pressColumn}
-      />
-      <Meadow data={data} move={move} frame={meadow} onTap={catchCritter} onDrop={dropCritter} />
+      <Fragment key={itemIndex}>
+        <GraphColumns
+          data={data}
+          move={move}
+          layout={layout}
+          focus={focus}
+          hasSupport={hasSupport}
+          onPull={pullBar}
+          onPress={pressColumn}
+        />
+        <Meadow data={data} move={move} frame={meadow} onTap={catchCritter} onDrop={dropCritter} />
+      </Fragment>
     </>
   );
 }
@@ -141,6 +148,7 @@ function GraphArea({
 function Scene({ item, itemIndex, move, phase, focus, solvedCount, onChange, onCommit }: Props): ReactNode {
   const { sceneHeight } = useSceneLayout();
   const playEffect = useSoundEffect();
+  const commitMove = useStableCallback(() => onCommit(move));
   const { data } = item;
   const layout = computeGraphLayout(data, sceneHeight);
   const isReading = data.task === 'read';
@@ -153,20 +161,25 @@ function Scene({ item, itemIndex, move, phase, focus, solvedCount, onChange, onC
   return (
     <>
       <FlowerBed solvedCount={solvedCount} bottomY={layout.board.y - 8} />
-      <Fragment key={itemIndex}>
-        <GraphArea item={item} move={move} focus={focus} layout={layout} onChange={onChange} />
-        {isReading && (
-          <>
-            <Brook onCatch={catchBerries} />
-            <Catapult
-              data={data}
-              layout={layout}
-              berryCount={move.berryCount}
-              onUnload={() => onChange({ ...move, berryCount: move.berryCount - 1 })}
-            />
-          </>
-        )}
-      </Fragment>
+      <GraphArea
+        item={item}
+        itemIndex={itemIndex}
+        move={move}
+        focus={focus}
+        layout={layout}
+        onChange={onChange}
+      />
+      {isReading && (
+        <>
+          <Brook onCatch={catchBerries} />
+          <Catapult
+            data={data}
+            layout={layout}
+            berryCount={move.berryCount}
+            onUnload={() => onChange({ ...move, berryCount: move.berryCount - 1 })}
+          />
+        </>
+      )}
       {!isReading && (
         // The net twirls once for each catch.
         <Tween
@@ -188,7 +201,7 @@ function Scene({ item, itemIndex, move, phase, focus, solvedCount, onChange, onC
           y: sceneHeight - 71,
           height: 64,
         }}
-        onPress={() => onCommit(move)}
+        onPress={commitMove}
       />
       {!isReading && <Guide data={data} move={move} layout={layout} />}
       <Burst center={getCenter(layout.plot)} size={240} isActive={phase === 'right'} />
@@ -196,4 +209,4 @@ function Scene({ item, itemIndex, move, phase, focus, solvedCount, onChange, onC
   );
 }
 
-export const view: GameView<GraphData, GraphMove> = { Scene, backdrop, playOutMs: 1800 };
+export const view: GameView<GraphData, GraphMove> = { Scene, backdrop, playOutMs: 1500 };

@@ -13,6 +13,38 @@ import type { Column, Species } from './model';
 import { formatInches } from './phrases';
 import { SPECIES_ART } from './species';
 
+interface CellProps {
+  species: Species;
+  row: number;
+  width: number;
+  height: number;
+  reaction: AnimationName | null;
+}
+
+function Cell({ species, row, width, height, reaction }: CellProps): ReactNode {
+  const symbolSize = Math.min(width, height) - 2;
+  return (
+    <AnimatedView
+      animation={reaction ?? 'popIn'}
+      delayMs={reaction ? row * 70 : 0}
+      style={[styles.cell, { width, height }]}
+    >
+      {species === 'worm' ? (
+        <SceneText
+          font="heading"
+          size={symbolSize + 4}
+          color={SPECIES_ART.worm.edgeColor}
+          style={styles.mark}
+        >
+          X
+        </SceneText>
+      ) : (
+        <Picture source={SPECIES_ART[species].picture} size={symbolSize * 1.22} style={styles.critter} />
+      )}
+    </AnimatedView>
+  );
+}
+
 interface StackColumnProps {
   column: Column;
   columnIndex: number;
@@ -38,7 +70,6 @@ export function StackColumn({
 }: StackColumnProps): ReactNode {
   const frame = getColumnFrame(layout, columnIndex);
   const cellSize = { width: frame.width - 10, height: layout.rowHeight };
-  const symbolSize = Math.min(cellSize.width, cellSize.height) - 2;
   const label =
     inches === undefined
       ? `Column for ${species}s: ${formatCount(entries.length, 'picture')}`
@@ -47,25 +78,7 @@ export function StackColumn({
     <>
       <Box frame={frame} label={onPress ? undefined : label} style={styles.stack}>
         {entries.map((entry, row) => (
-          <AnimatedView
-            key={row}
-            animation={reaction ?? 'popIn'}
-            delayMs={reaction ? row * 70 : 0}
-            style={[styles.cell, cellSize]}
-          >
-            {inches === undefined ? (
-              <Picture source={SPECIES_ART[entry].picture} size={symbolSize * 1.22} style={styles.critter} />
-            ) : (
-              <SceneText
-                font="heading"
-                size={symbolSize + 4}
-                color={SPECIES_ART.worm.edgeColor}
-                style={styles.mark}
-              >
-                X
-              </SceneText>
-            )}
-          </AnimatedView>
+          <Cell key={row} species={entry} row={row} {...cellSize} reaction={reaction} />
         ))}
         {isOpen && entries.length < layout.rowCount && (
           <AnimatedView animation="pulse" style={[styles.openCell, cellSize]} />

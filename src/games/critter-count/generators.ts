@@ -55,13 +55,14 @@ function listCritters(random: Random, columns: Column[]): Critter[] {
   );
 }
 
-/** Returns two column indices, the shorter column's first. */
-function pickColumnPair(random: Random, columns: Column[]): [number, number] {
-  const indices = random.shuffleElements(createRange(columns.length));
-  const [first, second] = [getElement(indices, 0), getElement(indices, 1)];
-  return getElement(columns, first).count < getElement(columns, second).count
-    ? [first, second]
-    : [second, first];
+/** Returns the indices of two columns that differ by `minDifference` or more, the shorter column's first. */
+function pickColumnPair(random: Random, columns: Column[], minDifference = 1): [number, number] {
+  const pairs = columns.flatMap((shorter, shorterIndex) =>
+    columns.flatMap((taller, tallerIndex): [number, number][] =>
+      taller.count - shorter.count >= minDifference ? [[shorterIndex, tallerIndex]] : [],
+    ),
+  );
+  return random.pickElement(pairs);
 }
 
 export function generatePictureGraph({ random, isEasy }: ItemRequest): Content {
@@ -114,7 +115,8 @@ export function generateTakeApart(request: ItemRequest): Content {
 
 export function generateMissingBar(request: ItemRequest): Content {
   const columns = pickColumns(request, 10);
-  const [shorter, taller] = pickColumnPair(request.random, columns);
+  // A difference of 1 would read "1 fewer bee than ants".
+  const [shorter, taller] = pickColumnPair(request.random, columns, 2);
   return request.random.pickBoolean()
     ? createMissingBarItem(columns, taller, shorter)
     : createMissingBarItem(columns, shorter, taller);

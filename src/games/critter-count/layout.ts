@@ -92,7 +92,10 @@ export function snapBarHeight(layout: GraphLayout, y: number): number {
   return clampValue(Math.round((getValueY(layout, 0) - y) / layout.rowHeight), 0, layout.rowCount);
 }
 
-/** Where `berryCount` flung berries land: one on each row of `segments`, and the rest in the brook. */
+/**
+ * Where `berryCount` flung berries land: one on each row of `segments`. An overload falls into the brook whole,
+ * because filling the rows first would count out the answer before the second try.
+ */
 export function listBerryTargets(
   layout: GraphLayout,
   segments: Segment[],
@@ -103,10 +106,11 @@ export function listBerryTargets(
     const x = getColumnFrame(layout, columnIndex).x + layout.columnWidth * layout.berryXFraction;
     return createRange(end - start, start).map((row) => ({ x, y: getValueY(layout, row + 0.5) }));
   });
-  return createRange(berryCount).map(
-    (index) =>
-      rowTargets[index] ?? { x: 18 + (index - rowTargets.length) * 18, y: brook.y + brook.height - 12 },
-  );
+  if (berryCount <= rowTargets.length) return rowTargets.slice(0, berryCount);
+  return createRange(berryCount).map((index) => ({
+    x: brook.x + ((index + 0.5) * brook.width) / berryCount,
+    y: brook.y + brook.height - 12,
+  }));
 }
 
 export function snapColumnIndex({ plot, columnWidth }: GraphLayout, x: number): number {

@@ -72,9 +72,12 @@ export function countSegmentRows(segments: Segment[]): number {
   return sumValues(segments.map(({ start, end }) => end - start));
 }
 
+/** Unchanged columns keep their arrays, so that they do not re-render. */
 export function placeCritter(move: GraphMove, critterIndex: number, columnIndex: number): GraphMove {
   const caughtCritters = move.caughtCritters.map((indices, index) => {
-    const others = indices.filter((other) => other !== critterIndex);
+    const others = indices.includes(critterIndex)
+      ? indices.filter((other) => other !== critterIndex)
+      : indices;
     return index === columnIndex ? [...others, critterIndex] : others;
   });
   return { ...move, caughtCritters, heldCritterIndex: null };

@@ -46,7 +46,8 @@ function createReadItem({ text, hint, columnIndices, conclusion, ...fields }: Qu
     focus: `column-${index}`,
   }));
   return {
-    text: `${text} Fling that many!`,
+    // Picture graphs come first, so their question says what to fling.
+    text: `${text} Fling that many${graphType === 'picture' ? ' berries' : ''}!`,
     summary: `A graph shows ${formatColumns(readColumns)}. ${text}`,
     hint,
     steps: [...readingSteps, { text: conclusion, move: { ...move, berryCount } }],
@@ -86,12 +87,12 @@ export function createValueItem(
     segments: listWholeColumns(columns, [columnIndex]),
     text:
       inches === undefined
-        ? `How many ${species}s did we see?`
+        ? `How many ${species}s are in the graph?`
         : `How many worms are ${formatInches(inches)} long?`,
     hint: hints[graphType],
     conclusion:
       inches === undefined
-        ? `Count up from the line: ${createRange(count, 1).join(', ')}. We saw ${formatCount(count, species)}.`
+        ? `Count up from the line: ${createRange(count, 1).join(', ')}. The graph shows ${formatCount(count, species)}.`
         : `We found ${formatCount(count, 'worm')} of that length.`,
     slipValues: inches === undefined ? [] : [{ value: inches, slipId: 'length-for-count' }],
   });
@@ -128,7 +129,7 @@ export function createTotalItem(columns: Column[], firstIndex: number, secondInd
     columns,
     columnIndices,
     segments,
-    text: `How many ${getElement(columns, firstIndex).species}s and ${getElement(columns, secondIndex).species}s did we see in all?`,
+    text: `How many ${getElement(columns, firstIndex).species}s and ${getElement(columns, secondIndex).species}s in all?`,
     hint: 'Read the number for each of the two bars. Then put the numbers together.',
     conclusion: `Put them together: ${formatSum(segments)}.`,
   });
@@ -163,7 +164,7 @@ export function createLengthRangeItem(
     columnIndices,
     segments,
     text: `How many worms are ${comparison} than ${formatInches(limit)}?`,
-    hint: `Count every X to the ${comparison === 'longer' ? 'right' : 'left'} of the ${limit}. Leave out the ones right above the ${limit}.`,
+    hint: `Count every X to the ${comparison === 'longer' ? 'right' : 'left'} of the ${limit}. Skip the ones above the ${limit}.`,
     conclusion: `A worm of exactly ${formatInches(limit)} does not count. ${formatSum(segments)}.`,
   });
 }

@@ -28,6 +28,11 @@ export function createRoute(index: number, critterCount: number, meadow: Frame):
   };
 }
 
+/** Returns the centre of a critter at the start of its route. */
+export function getStartCenter({ bounds, start }: Route): Point {
+  return { x: bounds.x + start.x + CRITTER_SIZE / 2, y: bounds.y + start.y + CRITTER_SIZE / 2 };
+}
+
 /** A route to and fro within one of `laneCount` side-by-side parts of `frame`, so that no two pieces meet. */
 export function createLaneRoute(laneIndex: number, laneCount: number, frame: Frame): Route {
   const laneWidth = frame.width / laneCount;

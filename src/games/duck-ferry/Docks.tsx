@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { evenDock, oddDock } from '../../assets/art/duck-ferry';
 import { Picture } from '../../components/Picture';
+import { useStableCallback } from '../../components/useStableCallback';
 import { palette } from '../../styles/theme';
 import { SceneButton } from '../kit/SceneButton';
 import { useSceneState } from '../kit/SceneContext';
@@ -15,6 +16,9 @@ const DOCKS = { odd: { name: 'Odd', source: oddDock }, even: { name: 'Even', sou
 
 export function Docks({ river, sorting }: { river: RiverLayout; sorting: Sorting }): ReactNode {
   const { phase } = useSceneState();
+  const sendToDock = useStableCallback(sorting.sendToDock);
+  const undoLastDock = useStableCallback(sorting.undoLastDock);
+  const canUndo = phase === 'asking' && sorting.shownIndex > 0;
   return (
     <>
       {PARITIES.map((parity) => (
@@ -23,7 +27,7 @@ export function Docks({ river, sorting }: { river: RiverLayout; sorting: Sorting
           label={`${DOCKS[parity].name} dock`}
           soundEffect={null}
           frame={getDockFrame(river, parity)}
-          onPress={() => sorting.sendToDock(parity)}
+          onPress={() => sendToDock(parity)}
         >
           <Picture source={DOCKS[parity].source} style={StyleSheet.absoluteFill} />
           <SceneText font="heading" size={26} color={palette.white} style={styles.name}>
@@ -31,7 +35,7 @@ export function Docks({ river, sorting }: { river: RiverLayout; sorting: Sorting
           </SceneText>
         </TapTarget>
       ))}
-      {phase === 'asking' && sorting.shownIndex > 0 && (
+      {canUndo && (
         <SceneButton
           label="Call the last one back"
           icon="arrow-undo"
@@ -39,7 +43,7 @@ export function Docks({ river, sorting }: { river: RiverLayout; sorting: Sorting
           isLabelHidden
           soundEffect="undo"
           frame={river.undoButton}
-          onPress={sorting.undoLastDock}
+          onPress={undoLastDock}
         />
       )}
     </>

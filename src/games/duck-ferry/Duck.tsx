@@ -9,8 +9,10 @@ import type { DuckPose } from './layout';
 const IMAGE_SIZE = 56;
 const DUCK_IMAGES = { calm: duck, startled: startledDuck, celebrating: partyDuck };
 
+export type DuckMood = keyof typeof DUCK_IMAGES;
+
 interface DuckProps extends DuckPose {
-  mood?: keyof typeof DUCK_IMAGES;
+  mood?: DuckMood;
   rotation?: number;
   /** The center from which the duck hops on mount. */
   origin?: Point;

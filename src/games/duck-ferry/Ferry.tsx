@@ -6,14 +6,14 @@ import { getElement } from '../../engine/arrays';
 import { formatCount } from '../../engine/words';
 import { palette, radii } from '../../styles/theme';
 import { Box } from '../kit/Box';
-import { createCenteredFrame, type Frame } from '../kit/geometry';
+import { createCenteredFrame, type Frame, type Point } from '../kit/geometry';
 import { useSceneState } from '../kit/SceneContext';
 import { SceneText } from '../kit/SceneText';
 import { Tween } from '../kit/Tween';
 import type { Item } from '../types';
 import type { Flock } from './boarding';
 import { Captain } from './Captain';
-import { Duck } from './Duck';
+import { Duck, type DuckMood } from './Duck';
 import { FERRY_SIZE, getBenchSeatPose, getDeckPlan, listBenchPivots } from './ferryLayout';
 import { getBankPose, type RiverLayout } from './layout';
 import { SMALL_CAPACITY, type OddEvenData, type OddEvenMove } from './model';
@@ -32,6 +32,55 @@ export function getFerryFrame({ farShoreY }: RiverLayout): Frame {
   return { x: 4, y: farShoreY + 26, ...FERRY_SIZE };
 }
 
+function Bench({ x, y, width, isTilted }: Point & { width: number; isTilted: boolean }): ReactNode {
+  return (
+    <Tween
+      frame={createCenteredFrame({ x, y }, width * 0.92, width / 10)}
+      rotation={isTilted ? BENCH_TILT_DEGREES : 0}
+      delayMs={150}
+      easing="overshoot"
+    >
+      <Picture source={bench} contentFit="fill" style={StyleSheet.absoluteFill} />
+    </Tween>
+  );
+}
+
+interface PassengerProps {
+  river: RiverLayout;
+  capacity: number;
+  duckIndex: number;
+  seatIndex: number;
+  /** Set only for the duck that has no partner. */
+  unpairedMood?: DuckMood;
+}
+
+function Passenger({ river, capacity, duckIndex, seatIndex, unpairedMood }: PassengerProps): ReactNode {
+  const ferryFrame = getFerryFrame(river);
+  const pose = getBenchSeatPose(getDeckPlan(capacity), seatIndex);
+  const bankPose = getBankPose(river, capacity, duckIndex);
+  return (
+    <Duck
+      origin={{ x: bankPose.x - ferryFrame.x, y: bankPose.y - ferryFrame.y }}
+      {...pose}
+      {...(unpairedMood && {
+        x: pose.x - pose.size * 0.1,
+        y: pose.y + pose.size * 0.08,
+        size: pose.size * 1.2,
+        rotation: BENCH_TILT_DEGREES,
+        mood: unpairedMood,
+      })}
+    />
+  );
+}
+
+function RunningTotal({ x, y, total }: Point & { total: number }): ReactNode {
+  return (
+    <Box frame={createCenteredFrame({ x, y: y + 4 }, 28, 21)} style={styles.badge}>
+      <SceneText size={15}>{total}</SceneText>
+    </Box>
+  );
+}
+
 /** The ferry and its passengers. Each bench is a seesaw, so a duck without a partner tips it over. */
 export function Ferry({ river, flock, item, isDismissed }: FerryProps): ReactNode {
   const { phase } = useSceneState();
@@ -41,6 +90,7 @@ export function Ferry({ river, flock, item, isDismissed }: FerryProps): ReactNod
   const pivots = listBenchPivots(plan);
   const pairCount = Math.floor(boardedDucks.length / 2);
   const hasUnpairedDuck = boardedDucks.length % 2 === 1;
+  const unpairedMood = phase === 'right' ? 'celebrating' : 'startled';
   const showsTotals = !isDismissed && (phase !== 'asking' || item.level === 1);
   const label = `Ferry: ${formatCount(pairCount, 'pair')}${hasUnpairedDuck ? ' and 1 duck alone' : ''}`;
   return (
@@ -51,39 +101,25 @@ export function Ferry({ river, flock, item, isDismissed }: FerryProps): ReactNod
       />
       <Captain x={frame.width / 2} y={getElement(plan.decks, 0).floorY} />
       {pivots.map((pivot, benchIndex) => (
-        <Tween
+        <Bench
           key={benchIndex}
-          frame={createCenteredFrame(pivot, plan.benchWidth * 0.92, plan.benchWidth / 10)}
-          rotation={hasUnpairedDuck && benchIndex === pairCount ? BENCH_TILT_DEGREES : 0}
-          delayMs={150}
-          easing="overshoot"
-        >
-          <Picture source={bench} contentFit="fill" style={StyleSheet.absoluteFill} />
-        </Tween>
+          {...pivot}
+          width={plan.benchWidth}
+          isTilted={hasUnpairedDuck && benchIndex === pairCount}
+        />
       ))}
-      {boardedDucks.map((duckIndex, seatIndex) => {
-        const pose = getBenchSeatPose(plan, seatIndex);
-        const bankPose = getBankPose(river, capacity, duckIndex);
-        const isUnpaired = seatIndex === 2 * pairCount;
-        return (
-          <Duck
-            key={duckIndex}
-            origin={{ x: bankPose.x - frame.x, y: bankPose.y - frame.y }}
-            {...pose}
-            {...(isUnpaired && {
-              x: pose.x - pose.size * 0.1,
-              y: pose.y + pose.size * 0.08,
-              size: pose.size * 1.2,
-              rotation: BENCH_TILT_DEGREES,
-              mood: phase === 'right' ? 'celebrating' : 'startled',
-            })}
-          />
-        );
-      })}
-      {pivots.slice(0, showsTotals ? pairCount : 0).map(({ x, y }, benchIndex) => (
-        <Box key={benchIndex} frame={createCenteredFrame({ x, y: y + 4 }, 28, 20)} style={styles.badge}>
-          <SceneText size={15}>{2 * (benchIndex + 1)}</SceneText>
-        </Box>
+      {boardedDucks.map((duckIndex, seatIndex) => (
+        <Passenger
+          key={duckIndex}
+          river={river}
+          capacity={capacity}
+          duckIndex={duckIndex}
+          seatIndex={seatIndex}
+          unpairedMood={seatIndex === 2 * pairCount ? unpairedMood : undefined}
+        />
+      ))}
+      {pivots.slice(0, showsTotals ? pairCount : 0).map((pivot, benchIndex) => (
+        <RunningTotal key={benchIndex} {...pivot} total={2 * (benchIndex + 1)} />
       ))}
     </Box>
   );

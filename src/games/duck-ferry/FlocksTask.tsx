@@ -3,21 +3,21 @@ import { createRange, getElement } from '../../engine/arrays';
 import { AnswerSign } from '../kit/AnswerSign';
 import { getCenter } from '../kit/geometry';
 import { GuideHand } from '../kit/GuideHand';
-import { useSceneLayout } from '../kit/Stage';
 import { Bank } from './Bank';
 import type { Flock } from './boarding';
 import { Docks } from './Docks';
 import { Ferry, getFerryFrame } from './Ferry';
 import { formatSorting } from './items';
-import { getBankPose, getDockFrame, getLandingPoint, getRiverLayout } from './layout';
+import { getBankPose, getDockFrame, getLandingPoint } from './layout';
 import type { FlocksData, TaskProps } from './model';
+import { useRiverLayout } from './useRiverLayout';
 import { useSorting } from './useSorting';
 import { CROSSING_DURATION_MS, Voyage } from './Voyage';
 
 /** One flock at a time boards in pairs, and the ferry takes it to the dock that the child picks. */
 export function FlocksTask(props: TaskProps<FlocksData>): ReactNode {
   const { item, data, move, phase, onChange } = props;
-  const river = getRiverLayout(useSceneLayout().sceneHeight);
+  const river = useRiverLayout();
   const sorting = useSorting(props);
   const { shownIndex } = sorting;
   const getFlock = (index: number): Flock => ({

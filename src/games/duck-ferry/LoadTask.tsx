@@ -1,15 +1,16 @@
 import type { ReactNode } from 'react';
+import { useStableCallback } from '../../components/useStableCallback';
 import { getElement } from '../../engine/arrays';
 import { formatCount } from '../../engine/words';
 import { AnswerSign } from '../kit/AnswerSign';
 import { GuideHand } from '../kit/GuideHand';
 import { SceneButton } from '../kit/SceneButton';
-import { useSceneLayout } from '../kit/Stage';
 import { Bank } from './Bank';
 import { Ferry, getFerryFrame } from './Ferry';
-import { getBankPose, getLandingPoint, getRiverLayout } from './layout';
+import { getBankPose, getLandingPoint } from './layout';
 import { getParity, type LoadData, type TaskProps } from './model';
 import { SailButton } from './SailButton';
+import { useRiverLayout } from './useRiverLayout';
 import { Voyage } from './Voyage';
 
 /** Avoids the form "8 is even", because the sign would put its cross beside a true statement. */
@@ -22,7 +23,10 @@ function describeWrongLoad({ parity, lowerBound, upperBound }: LoadData, count: 
 
 /** Ducks board one at a time, until the child decides that their number is odd or even as asked. */
 export function LoadTask({ item, data, move, phase, onChange, onCommit }: TaskProps<LoadData>): ReactNode {
-  const river = getRiverLayout(useSceneLayout().sceneHeight);
+  const river = useRiverLayout();
+  const sendDuckBack = useStableCallback(() =>
+    onChange({ ...move, boardedDucks: [getElement(move.boardedDucks, 0).slice(0, -1)] }),
+  );
   const boardedDucks = getElement(move.boardedDucks, 0);
   const count = boardedDucks.length;
   const flock = { duckCount: data.capacity, capacity: data.capacity, boardedDucks };
@@ -54,7 +58,7 @@ export function LoadTask({ item, data, move, phase, onChange, onCommit }: TaskPr
         soundEffect="splash"
         disabled={count === 0}
         frame={river.undoButton}
-        onPress={() => boardDucks(boardedDucks.slice(0, -1))}
+        onPress={sendDuckBack}
       />
       <GuideHand controlId="duck-ferry/load" from={getBankPose(river, data.capacity, 0)} />
     </>

@@ -3,15 +3,15 @@ import { createRange, getElement } from '../../engine/arrays';
 import { Draggable } from '../kit/Draggable';
 import { createCenteredFrame, getCenter, SCENE_WIDTH, type Point } from '../kit/geometry';
 import { GuideHand } from '../kit/GuideHand';
-import { useSceneLayout } from '../kit/Stage';
 import { Tween } from '../kit/Tween';
 import type { Flock } from './boarding';
 import { Docks } from './Docks';
 import { Ferry } from './Ferry';
-import { getMooringPose, getRiverLayout, type DuckPose, type RiverLayout } from './layout';
+import { getMooringPose, type DuckPose, type RiverLayout } from './layout';
 import { SMALL_CAPACITY, type NumeralsData, type TaskProps } from './model';
 import { NUMBERED_DUCK_SIZE, NumberedDuck } from './NumberedDuck';
 import { SHUTTLE_LEG_MS, Shuttle } from './Shuttle';
+import { useRiverLayout } from './useRiverLayout';
 import { useSorting } from './useSorting';
 
 const CENTER_X = SCENE_WIDTH / 2;
@@ -34,7 +34,7 @@ function createOnesFlock(value: number): Flock {
 /** The child swipes each numbered duck toward a dock, and the tug tows it there. */
 export function NumeralsTask(props: TaskProps<NumeralsData>): ReactNode {
   const { item, data, move, phase, focus } = props;
-  const river = getRiverLayout(useSceneLayout().sceneHeight);
+  const river = useRiverLayout();
   const sorting = useSorting(props);
   const explainedIndex = phase === 'wrong' || focus !== undefined ? sorting.shownIndex : null;
   const frontPose = getQueuePose(river, 0);

@@ -20,23 +20,35 @@ const GUESTS = [
   { source: cakeGuest, x: 176, shoreDistance: 42, arrivalCount: 1 },
 ];
 
+interface GuestProps {
+  guest: (typeof GUESTS)[number];
+  farShoreY: number;
+  hasArrived: boolean;
+}
+
+function Guest({ guest: { source, x, shoreDistance }, farShoreY, hasArrived }: GuestProps): ReactNode {
+  return (
+    <Tween
+      frame={createCenteredFrame({ x, y: hasArrived ? farShoreY - shoreDistance : farShoreY }, GUEST_SIZE)}
+      opacity={hasArrived ? 1 : 0}
+      scale={hasArrived ? 1 : 0.4}
+      delayMs={LANDING_DELAY_MS}
+      easing="overshoot"
+    >
+      <Picture source={source} size={GUEST_SIZE} />
+    </Tween>
+  );
+}
+
 /** The round's trace: each crossing brings one more guest to the party on the far bank. */
 export function Party({ solvedCount, farShoreY }: { solvedCount: number; farShoreY: number }): ReactNode {
-  return GUESTS.map(({ source, x, shoreDistance, arrivalCount }) => {
-    // The next guest is mounted early, so that its image is decoded before the answer.
-    if (arrivalCount > solvedCount + 1) return null;
-    const hasArrived = arrivalCount <= solvedCount;
-    return (
-      <Tween
-        key={arrivalCount}
-        frame={createCenteredFrame({ x, y: hasArrived ? farShoreY - shoreDistance : farShoreY }, GUEST_SIZE)}
-        opacity={hasArrived ? 1 : 0}
-        scale={hasArrived ? 1 : 0.4}
-        delayMs={LANDING_DELAY_MS}
-        easing="overshoot"
-      >
-        <Picture source={source} size={GUEST_SIZE} />
-      </Tween>
-    );
-  });
+  // The next guest is mounted early, so that its image is decoded before the answer.
+  return GUESTS.filter(({ arrivalCount }) => arrivalCount <= solvedCount + 1).map((guest) => (
+    <Guest
+      key={guest.arrivalCount}
+      guest={guest}
+      farShoreY={farShoreY}
+      hasArrived={guest.arrivalCount <= solvedCount}
+    />
+  ));
 }

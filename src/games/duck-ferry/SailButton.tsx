@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useStableCallback } from '../../components/useStableCallback';
 import { SceneButton } from '../kit/SceneButton';
 import type { RiverLayout } from './layout';
 
 export function SailButton({ river, onPress }: { river: RiverLayout; onPress(): void }): ReactNode {
+  const handlePress = useStableCallback(onPress);
   return (
     <SceneButton
       label="Sail!"
@@ -11,7 +13,7 @@ export function SailButton({ river, onPress }: { river: RiverLayout; onPress(): 
       soundEffect="whistle"
       frame={river.sailButton}
       style={styles.button}
-      onPress={onPress}
+      onPress={handlePress}
     />
   );
 }

@@ -4,19 +4,19 @@ import { AnswerSign } from '../kit/AnswerSign';
 import { Box } from '../kit/Box';
 import { SCENE_WIDTH } from '../kit/geometry';
 import { GuideHand } from '../kit/GuideHand';
-import { useSceneLayout } from '../kit/Stage';
 import { Duck } from './Duck';
-import { getBankPose, getLandingPoint, getLineUpPose, getRiverLayout } from './layout';
+import { getBankPose, getLandingPoint, getLineUpPose } from './layout';
 import { LARGE_CAPACITY, SMALL_CAPACITY, type SplitData, type TaskProps } from './model';
 import { Raft, RaftSlider } from './Raft';
 import { getRaftFrame, listRaftSeatPoses } from './raftLayout';
 import { SailButton } from './SailButton';
 import { Tug } from './Tug';
+import { useRiverLayout } from './useRiverLayout';
 import { Voyage } from './Voyage';
 
 /** The child lays out seats on two rafts, as the addends. The ducks board only after the commit. */
 export function SplitTask({ item, data, move, phase, onChange, onCommit }: TaskProps<SplitData>): ReactNode {
-  const river = getRiverLayout(useSceneLayout().sceneHeight);
+  const river = useRiverLayout();
   const { duckCount, isCountGiven } = data;
   const [upperCount, lowerCount] = move.seatCounts;
   const isSolved = phase === 'right' || phase === 'solution';

@@ -5,9 +5,9 @@ import { createCenteredFrame, type Frame, type Point } from '../kit/geometry';
 import { useSceneState } from '../kit/SceneContext';
 import { Tween } from '../kit/Tween';
 
-export const CROSSING_DURATION_MS = 800;
+export const CROSSING_DURATION_MS = 550;
 /** The time for reading a right answer's seating before the vessel leaves. */
-const DEPARTURE_DELAY_MS = 700;
+const DEPARTURE_DELAY_MS = 450;
 export const LANDING_DELAY_MS = DEPARTURE_DELAY_MS + CROSSING_DURATION_MS;
 const FAR_SHORE_SCALE = 0.5;
 

@@ -42,6 +42,36 @@ function getCellFrame(index: number, cellCount: number): Frame {
   };
 }
 
+interface SavedCoinProps extends Frame {
+  coin: Denomination;
+  runningTotal?: string;
+  isValueShown: boolean;
+  isFocused: boolean;
+}
+
+function SavedCoin({
+  x,
+  y,
+  width,
+  height,
+  coin,
+  runningTotal,
+  isValueShown,
+  isFocused,
+}: SavedCoinProps): ReactNode {
+  return (
+    <Tween frame={{ x, y, width, height }} from={COIN_SLOT} durationMs={380} easing="overshoot">
+      <MoneyPiece
+        denomination={coin}
+        quarterDiameter={width}
+        isValueShown={isValueShown}
+        runningTotal={runningTotal}
+        isFocused={isFocused}
+      />
+    </Tween>
+  );
+}
+
 interface BankProps {
   coins: Denomination[];
   /** Empty rings that show how many coins to use. */
@@ -65,20 +95,16 @@ export function Bank({ coins, ringCount, countedCount, isValueShown, focus }: Ba
         {createRange(ringCount).map((index) => (
           <Box key={index} frame={getCellFrame(index, ringCount)} style={styles.ring} />
         ))}
-        {coins.map((coin, index) => {
-          const cellFrame = getCellFrame(index, Math.max(coins.length, ringCount));
-          return (
-            <Tween key={keys[index]} frame={cellFrame} from={COIN_SLOT} durationMs={380} easing="overshoot">
-              <MoneyPiece
-                denomination={coin}
-                quarterDiameter={cellFrame.width}
-                isValueShown={isValueShown}
-                runningTotal={runningTotals[index]}
-                isFocused={focus === DENOMINATION_NAMES[coin]}
-              />
-            </Tween>
-          );
-        })}
+        {coins.map((coin, index) => (
+          <SavedCoin
+            key={keys[index]}
+            {...getCellFrame(index, Math.max(coins.length, ringCount))}
+            coin={coin}
+            runningTotal={runningTotals[index]}
+            isValueShown={isValueShown}
+            isFocused={focus === DENOMINATION_NAMES[coin]}
+          />
+        ))}
         {coins.length === BANK_CAPACITY && (
           <Box frame={{ x: 96, y: 16, width: 70, height: 28 }} style={styles.fullSign}>
             <SceneText font="heading" size={18}>

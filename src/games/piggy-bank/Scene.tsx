@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { backdrop } from '../../assets/art/piggy-bank';
+import { useStableCallback } from '../../components/useStableCallback';
 import { sumValues } from '../../engine/arrays';
 import { AnswerSign } from '../kit/AnswerSign';
 import { Box } from '../kit/Box';
@@ -30,6 +31,10 @@ function SaveControls({
 }: Pick<Props, 'item' | 'move' | 'onChange' | 'onCommit'>): ReactNode {
   const { sceneHeight } = useSceneLayout();
   const playEffect = useSoundEffect();
+  const removeLastCoin = useStableCallback(() =>
+    onChange({ ...move, addedCoins: move.addedCoins.slice(0, -1) }),
+  );
+  const commitMove = useStableCallback(() => onCommit(move));
   const { beltCoins, savedCoins, requiredCount } = item.data;
   const hasRoom = savedCoins.length + move.addedCoins.length < (requiredCount ?? BANK_CAPACITY);
   const addCoin = (coin: Denomination): boolean => {
@@ -47,14 +52,14 @@ function SaveControls({
         soundEffect="undo"
         disabled={move.addedCoins.length === 0}
         frame={{ x: 12, y: sceneHeight - 72, width: 66, height: 64 }}
-        onPress={() => onChange({ ...move, addedCoins: move.addedCoins.slice(0, -1) })}
+        onPress={removeLastCoin}
       />
       <SceneButton
         label="Save!"
         icon="checkmark-sharp"
         soundEffect={null}
         frame={{ x: 90, y: sceneHeight - 72, width: 180, height: 64 }}
-        onPress={() => onCommit(move)}
+        onPress={commitMove}
       />
       <Belt coins={beltCoins} level={item.level} isValueShown={item.hasSupport} onTake={addCoin} />
       <GuideHand

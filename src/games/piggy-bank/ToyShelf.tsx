@@ -28,10 +28,29 @@ const TOY_SIZE = 60;
 const SHELF = { x: 10, width: 340, height: 10 };
 const MIN_HEIGHT_FOR_TWO_SHELVES = 160;
 
+interface ToyProps extends Point {
+  source: number;
+  scale: number;
+  isFaint: boolean;
+}
+
+function Toy({ x, y, source, scale, isFaint }: ToyProps): ReactNode {
+  return (
+    <Tween
+      frame={createCenteredFrame({ x, y }, TOY_SIZE)}
+      scale={scale}
+      opacity={isFaint ? 0.25 : 1}
+      durationMs={650}
+    >
+      <Picture source={source} size={TOY_SIZE} />
+    </Tween>
+  );
+}
+
 /** The round's trace. The pet dreams of the next toy, which flies to its place on the shelf once it is paid for. */
 export function ToyShelf({ solvedCount }: { solvedCount: number }): ReactNode {
   const { sceneHeight } = useSceneLayout();
-  const { phase } = useSceneState();
+  const goalIndex = useSceneState().phase === 'right' ? null : solvedCount;
   const goalCenter = getGoalCenter(sceneHeight);
   const wallHeight = getSignFrame(sceneHeight).y - 22;
   const shelfCount = wallHeight >= MIN_HEIGHT_FOR_TWO_SHELVES ? 2 : 1;
@@ -53,17 +72,15 @@ export function ToyShelf({ solvedCount }: { solvedCount: number }): ReactNode {
         style={getFrameStyle({ x: goalCenter.x - 48, y: goalCenter.y - 42, width: 96, height: 124 })}
       />
       {TOYS.map((source, index) => {
-        const isGoal = index === solvedCount && phase !== 'right';
+        const isGoal = index === goalIndex;
         return (
-          <Tween
+          <Toy
             key={index}
-            frame={createCenteredFrame(isGoal ? goalCenter : getShelvedCenter(index), TOY_SIZE)}
+            {...(isGoal ? goalCenter : getShelvedCenter(index))}
+            source={source}
             scale={isGoal ? 1 : shelvedSize / TOY_SIZE}
-            opacity={isGoal || index < solvedCount ? 1 : 0.25}
-            durationMs={650}
-          >
-            <Picture source={source} size={TOY_SIZE} />
-          </Tween>
+            isFaint={!isGoal && index >= solvedCount}
+          />
         );
       })}
     </>

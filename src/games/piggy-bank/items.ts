@@ -81,7 +81,7 @@ export function createTopUpItem(
 export function createExactCountItem(coins: Denomination[], denominations: Denomination[]): Content {
   const goalCents = sumValues(coins);
   return {
-    text: `Save ${formatMoney(goalCents)} with exactly ${coins.length} coins.`,
+    text: `Save ${formatMoney(goalCents)} with\nexactly ${coins.length} coins.`,
     hint: 'Too many coins? Trade some for one worth more. Too few? Trade one for coins worth less.',
     steps: [
       createStep(`We need ${describeGoal(goalCents)}. Each of the ${coins.length} rings gets one coin.`),

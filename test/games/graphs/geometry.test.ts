@@ -41,16 +41,15 @@ describe.each([500, 700])('a bar graph in a scene %i high', (sceneHeight) => {
   });
 
   const brook = getBrookFrame(sceneHeight);
-  const targets = listBerryTargets(layout, [{ columnIndex: 0, start: 3, end: 5 }], 3, brook);
+  const flingBerries = (berryCount) =>
+    listBerryTargets(layout, [{ columnIndex: 0, start: 3, end: 5 }], berryCount, brook);
 
   test('lands one berry on each row in question', () => {
-    expect(targets.slice(0, 2).map(({ y }) => y)).toEqual(
-      [3.5, 4.5].map((value) => getValueY(layout, value)),
-    );
+    expect(flingBerries(2).map(({ y }) => y)).toEqual([3.5, 4.5].map((value) => getValueY(layout, value)));
   });
 
-  test('drops an extra berry into the brook', () => {
-    expect(containsPoint(brook, targets[2])).toBe(true);
+  test('drops an overload into the brook whole, so that no row shows the answer', () => {
+    expect(flingBerries(3).map((target) => containsPoint(brook, target))).toEqual([true, true, true]);
   });
 });
 

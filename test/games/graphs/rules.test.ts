@@ -2,6 +2,8 @@ import { createMissingBarItem, createPictureGraphItem } from '../../../src/games
 import { placeCritter, releaseTopCritter, type Column } from '../../../src/games/critter-count/model';
 import { createCompareItem, createLengthRangeItem } from '../../../src/games/critter-count/readItems';
 import { rules } from '../../../src/games/critter-count/rules';
+import { parseNumbers } from '../gameSpec';
+import { dealRounds } from '../rulesSuite';
 
 const createColumns = (beeCount, antCount): Column[] => [
   { species: 'bee', count: beeCount },
@@ -55,4 +57,12 @@ describe('a picture graph of one bee and one ant', () => {
   test('lets the last critter in a column go again', () => {
     expect(releaseTopCritter(placeCritter(beePlaced, 1, 0), 0)).toEqual(beePlaced);
   });
+});
+
+test('a missing bar never differs by 1, which would read "1 fewer bee than ants"', () => {
+  const texts = dealRounds(rules, 3)
+    .flat()
+    .filter(({ kind }) => kind === 'missing-bar')
+    .map(({ text }) => text);
+  expect(Math.min(...texts.flatMap(parseNumbers))).toBe(2);
 });
