@@ -81,7 +81,10 @@ function Scene({
 
   return (
     <>
-      <Acrobats solvedCount={solvedCount} />
+      <Acrobats
+        solvedCount={solvedCount}
+        weightDifference={isJudged ? Number(statement.left) - Number(statement.right) : 0}
+      />
       <Picture source={hoop} style={getFrameStyle({ ...hoopFrame, height: HOOP_SIZE + HOOP_POLE_LENGTH })} />
       <Box frame={hoopFrame} label={`In the hoop: ${isSign(sign) ? SIGN_NAMES[sign] : 'blank'}`}>
         {isSign(sign) ? (

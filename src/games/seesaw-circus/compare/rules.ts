@@ -112,13 +112,13 @@ export const rules: GameRules<CompareData, CompareMove> = {
   ],
   slips: {
     'first-digit-only': {
-      hint: 'The first digit does not tell it all. Match hundreds with hundreds, tens with tens, and ones with ones.',
+      hint: 'The first digit is not enough. Match hundreds with hundreds, tens with tens, and ones with ones.',
       description: 'Comparing only the first digits',
       activity:
         'Write 89 and 123 on scraps of paper. Line them up by their ones, one above the other. Ask which has any hundreds.',
     },
     'sign-reversed': {
-      hint: 'The greater number is the heavier one. The wide, open side of the sign must face it.',
+      hint: 'The greater number is heavier. The sign must open toward it.',
       description: 'Pointing the sign the wrong way',
       activity:
         'Make two piles of crackers. Have your child lay open tongs between them, biting at the bigger pile, and read it aloud from left to right.',

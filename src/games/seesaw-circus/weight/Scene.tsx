@@ -68,7 +68,7 @@ function Scene({
 
   return (
     <>
-      <Acrobats solvedCount={solvedCount} />
+      <Acrobats solvedCount={solvedCount} weightDifference={getTotalGrams(left) - getTotalGrams(right)} />
       <Seesaw left={createLoad(left)} right={createLoad(right)} isPinned={hasPin && !isRevealed} />
       {item.hasSupport && phase !== 'right' && <SupportCard data={data} />}
       <Ringmaster perchHeight={8} />

@@ -10,7 +10,7 @@ import { getPivot } from '../layout';
 import type { WeightData } from './model';
 
 function getSupportText(data: WeightData): string {
-  if (data.task === 'order') return 'Heavy goes down';
+  if (data.task === 'order') return 'Heavy\ngoes\ndown';
   if (data.task !== 'hidden')
     return data.rack.some(({ unit }) => unit === 'block') ? 'Flat means equal' : '1 kg\n=\n1000 g';
   const leftTerms = [...createRange(data.giftCount).map(() => '?'), ...data.leftAmounts];

@@ -170,7 +170,7 @@ export function createMetricItem(
   const largeWeights = repeatWeight({ amount: largeAmount, unit }, Math.floor(amount / largeAmount));
   const weights = [...largeWeights, ...repeatWeight({ amount: smallAmount, unit }, remainder / smallAmount)];
   return {
-    text: `The ${PROP_NAMES[id]} weighs ${formatWeight(weight)}. Balance it.`,
+    text: `The ${PROP_NAMES[id]} weighs ${formatWeight(weight)}.\nBalance it.`,
     hint: 'Do you need grams or kilograms? Load the big weights first, and count on as you go.',
     steps: [
       createStep(
