@@ -100,15 +100,15 @@ function Scene({
       </Fragment>
       <Tween
         frame={{ x: petX, y: gap.y - PET.height + 4, ...PET }}
-        durationMs={isCrossing ? 800 : 0}
+        durationMs={isCrossing ? 700 : 0}
         delayMs={isCrossing ? PLANK_FLIGHT_MS : 0}
       >
         <ScenePet width={PET.width} />
       </Tween>
       <SawBench data={data} move={move} onChange={onChange} onCommit={onCommit} />
-      <Burst center={{ x: gap.x + gap.width + 20, y: gap.y - 36 }} isActive={isCrossing} delayMs={900} />
+      <Burst center={{ x: gap.x + gap.width + 20, y: gap.y - 36 }} isActive={isCrossing} delayMs={800} />
     </>
   );
 }
 
-export const view: GameView<LengthData, LengthMove> = { Scene, backdrop, playOutMs: 1600 };
+export const view: GameView<LengthData, LengthMove> = { Scene, backdrop, playOutMs: 1500 };

@@ -165,7 +165,7 @@ export function createChooseUnitItem(tools: ToolPair, length: number, comparison
   const answer = formatLength(measureGap(data, tool), tool.unit);
   const size = comparison === 'more' ? 'shorter' : 'longer';
   return {
-    text: `Will it take ${comparison} ${unitNames}? Measure with that unit.`,
+    text: `Will it take ${comparison} ${unitNames}? Use that unit.`,
     summary: `Does one gap take ${comparison} ${unitNames}? Measure with that unit.`,
     hint: 'Think of crossing a room with tiny steps, then with giant steps. Which takes more steps?',
     steps: [

@@ -112,7 +112,7 @@ export function createSetFromWordsItem(times: ItemTimes): Content {
   const item = createSetItem(times);
   return {
     ...item,
-    text: `The train leaves at ${describeTime(times.targetTime)}. Set the clock.`,
+    text: `The train leaves at ${describeTime(times.targetTime)}.\nSet the clock.`,
     hint: getWordsHint(times.targetTime),
     steps: [createStep(explainWords(times.targetTime), null), ...item.steps],
     data: { ...item.data, isInWords: true },

@@ -30,13 +30,15 @@ const QUARTER_HOURS = [30, 15, 45];
 const FIVE_MINUTES = [5, 10, 20, 25, 35, 40];
 const JUST_BEFORE_HOUR = [50, 55];
 
-function findSlipId({ targetTime, isInWords }: TimeData, time: number): string | undefined {
+function findSlipId({ task, targetTime, isInWords }: TimeData, time: number): string | undefined {
   const expected = readTime(targetTime);
   const actual = readTime(time);
   if (isSameTime(time, targetTime)) return 'period-swapped';
   const isNextHour = actual.hour === getNextHour(targetTime);
   if (isInWords && expected.minute === 45 && isNextHour && [15, 45].includes(actual.minute))
     return 'to-as-past';
+  // The remaining slips are about the hands, which the child neither reads nor sets when writing a time.
+  if (task === 'write') return undefined;
   if (isSameTime(time, targetTime + MINUTES_PER_HOUR) && expected.minute > 0) return 'next-hour';
   if (isSameTime(time, targetTime - MINUTES_PER_HOUR) && expected.minute > 0) return 'previous-hour';
   if (actual.hour === getMinuteNumeral(targetTime) && getMinuteNumeral(time) === expected.hour)

@@ -18,7 +18,7 @@ import { useDelayedFlag } from '../kit/useDelayedFlag';
 import { CUSTOMER_X, getCounterFrame, listPieceFrames } from './layout';
 
 /** The running totals stay readable for this long before the money is collected. */
-const COLLECT_DELAY_MS = 1100;
+const COLLECT_DELAY_MS = 1050;
 
 interface CounterMoneyProps {
   /** Sorted by descending value. */
@@ -72,7 +72,7 @@ export function CounterMoney({
             frame={isCollected ? createCenteredFrame(destination, frame.width, frame.height) : frame}
             scale={isCollected ? 0.3 : 1}
             opacity={isCollected ? 0 : 1}
-            delayMs={isCollected ? index * 25 : 0}
+            delayMs={isCollected ? index * 15 : 0}
             from={entrance}
             durationMs={240}
             easing="decelerate"

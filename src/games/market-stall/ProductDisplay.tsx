@@ -33,8 +33,8 @@ const SOURCES: Record<ProductName, number> = {
   plant,
   scarf,
 };
-const PAIR_LAYOUT = { firstX: 88, stride: 76, size: 68, fontSize: 22 };
-const SINGLE_LAYOUT = { firstX: PRODUCT_X, stride: 0, size: 88, fontSize: 26 };
+const PAIR_LAYOUT = { firstX: 88, stride: 76, size: 68, maxScale: 1, fontSize: 22 };
+const SINGLE_LAYOUT = { firstX: PRODUCT_X, stride: 0, size: 88, maxScale: 1.2, fontSize: 26 };
 
 interface ProductDisplayProps {
   products: Product[];
@@ -49,7 +49,7 @@ export function ProductDisplay({ products, writtenPrice }: ProductDisplayProps):
   const counterTop = getCounterTop(sceneHeight);
   const shelfTop = counterTop - SHELF_SIZE.height + 2;
   const layout = products.length > 1 ? PAIR_LAYOUT : SINGLE_LAYOUT;
-  const size = layout.size * getFigureScale(sceneHeight);
+  const size = layout.size * Math.min(layout.maxScale, getFigureScale(sceneHeight));
   return (
     <>
       <Picture source={shelf} style={getFrameStyle({ x: 2, y: shelfTop, ...SHELF_SIZE })} />

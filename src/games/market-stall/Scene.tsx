@@ -176,4 +176,4 @@ const styles = StyleSheet.create({
   symbolButton: { borderRadius: radii.pill },
 });
 
-export const view: GameView<ShoppingData, ShoppingMove> = { Scene, backdrop, playOutMs: 1700 };
+export const view: GameView<ShoppingData, ShoppingMove> = { Scene, backdrop, playOutMs: 1500 };

@@ -35,6 +35,7 @@ export function GateRun({
   itemIndex,
   move,
   phase,
+  focus,
   noseY,
   streakCount,
   onChange,
@@ -109,7 +110,7 @@ export function GateRun({
         streakCount={streakCount}
       />
       <Burst center={{ x: noseX, y: noseY }} isActive={phase === 'right'} delayMs={RUSH_DURATION_MS / 2} />
-      {item.hasSupport && (
+      {item.hasSupport && focus === undefined && (
         <StarChart frame={{ x: 8, y: sceneHeight - 104, width: 176, height: 98 }} {...chart} />
       )}
       <SceneButton

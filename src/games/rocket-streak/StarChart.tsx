@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 import { createRange } from '../../engine/arrays';
 import { formatCount } from '../../engine/words';
 import { palette, radii } from '../../styles/theme';
 import { Box } from '../kit/Box';
 import type { Frame } from '../kit/geometry';
+import { SceneSvg } from '../kit/SceneSvg';
 
 /** The side of one cell in viewBox units. */
 const CELL_UNITS = 20;
@@ -51,7 +52,7 @@ export function StarChart({
       label={`${formatCount(rowIndices.length, 'row')} of ${formatCount(columnCount, 'star')}`}
       style={styles.screen}
     >
-      <Svg
+      <SceneSvg
         width={columnCount * cellSize}
         height={rowIndices.length * cellSize}
         viewBox={`0 0 ${columnCount * CELL_UNITS} ${rowIndices.length * CELL_UNITS}`}
@@ -63,7 +64,7 @@ export function StarChart({
           fill="none"
           stroke={palette.white}
         />
-      </Svg>
+      </SceneSvg>
     </Box>
   );
 }

@@ -17,7 +17,7 @@ import { PiecePicture } from './PiecePicture';
 
 const PIECE_SIZE = 52;
 const SHIPPING_DISTANCE = 480;
-const MAX_LABEL_SIZE = 19;
+const MAX_LABEL_SIZE = 18;
 /** Average glyph width ÷ font size, with an allowance for the label's margins. */
 const GLYPH_WIDTH_RATIO = 0.56;
 

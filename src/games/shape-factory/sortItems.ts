@@ -31,6 +31,11 @@ const UPRIGHT = [0];
 const TURNED = [20, 45, 70, 135, 160, 205, 315];
 const TILTED = [-20, 0, 0, 15, 90];
 
+/** Breaks the line after the first name, because long names would otherwise wrap onto a third line. */
+function formatSortQuestion(pluralNames: string[]): string {
+  return `Sort the ${formatList(pluralNames).replace(' ', '\n')}.`;
+}
+
 /** Mentions square corners and equal sides only where `bins` depend on them. */
 function describeForBins(figure: Figure, bins: Category[]): string {
   const needsSquareCorners = bins.some(({ required }) => required === 'rectangle' || required === 'square');
@@ -119,7 +124,7 @@ export function createCountSortItem(request: ItemRequest, attribute: 'sides' | '
 export function createNameSortItem(request: ItemRequest, style: 'familiar' | 'irregular'): ShapesContent {
   const bins = createSideCountBins(request, (sideCount) => `${getPolygonName(sideCount)}s`);
   return createSortItem(request.random, {
-    text: `Sort the ${formatList(bins.map(({ label }) => label))}.`,
+    text: formatSortQuestion(bins.map(({ label }) => label)),
     hint: 'Count the sides. Tri means 3, quad means 4, penta means 5 and hexa means 6.',
     conclusion: 'All sorted! The number of sides gives a shape its name.',
     bins,
@@ -163,7 +168,7 @@ export function createSolidNameItem({ random, isEasy }: ItemRequest): ShapesCont
   const otherNames = random.shuffleElements(['cylinder', 'cone', 'sphere', 'pyramid'] as const);
   const names = random.shuffleElements(['cube' as const, ...otherNames.slice(0, isEasy ? 1 : 2)]);
   return createSortItem(random, {
-    text: `Sort the ${formatList(names.map((name) => `${name}s`))}.`,
+    text: formatSortQuestion(names.map((name) => `${name}s`)),
     hint: 'Look at the flat faces. Are they squares, triangles or circles? Are there any at all?',
     conclusion: 'All sorted! The faces of a solid tell you its name.',
     bins: names.map((name) => ({ label: `${name}s`, required: name })),

@@ -15,7 +15,7 @@ import { Pile, PILE_SIZE } from './Pile';
 import { formatSentence, formatTerm } from './sentence';
 
 const CART_HEIGHT = 30;
-const TRANSFER_MS = 600;
+const TRANSFER_MS = 450;
 
 interface CartsProps {
   data: StoryData;

@@ -22,13 +22,13 @@ import { Balcony, Scenery } from './Theater';
 
 const BAR_MODEL_BOTTOM = BAR_MODEL_FRAME.y + BAR_MODEL_FRAME.height;
 
-/** The pet directs from centre stage, and hops to the balcony when a low stage fills up. */
-function Director({ isStageInUse }: { isStageInUse: boolean }): ReactNode {
+/** The pet directs from centre stage, and hops to the balcony when the carts or the bar model would cover it. */
+function Director({ hasCarts, hasBarModel }: { hasCarts: boolean; hasBarModel: boolean }): ReactNode {
   const { sceneHeight } = useSceneLayout();
   const width = Math.round(getPuppetFrame('left', sceneHeight).width * 0.7);
   const height = width * PET_ASPECT_RATIO;
   const stageY = sceneHeight - ELEVATIONS.upstage - height;
-  const isInBalcony = isStageInUse && stageY < BAR_MODEL_BOTTOM;
+  const isInBalcony = hasCarts || (hasBarModel && stageY < BAR_MODEL_BOTTOM);
   return (
     <Tween
       frame={{ x: (SCENE_WIDTH - width) / 2, y: isInBalcony ? 2 : stageY, width, height }}
@@ -71,7 +71,7 @@ function Scene({
       <Scenery settingId={data.settingId} />
       <Puppets data={data} move={move} outcome={outcome} />
       <Balcony solvedCount={solvedCount} />
-      <Director isStageInUse={isBarModelShown || move.terms.some((term) => term !== null)} />
+      <Director hasCarts={move.terms.some((term) => term !== null)} hasBarModel={isBarModelShown} />
       <Fragment key={itemIndex}>
         <Carts minY={isBarModelShown ? BAR_MODEL_BOTTOM : 0} data={data} move={move} outcome={outcome} />
         <SentenceRail data={data} move={move} isFocused={focus === 'sentence'} onChange={onChange} />
@@ -100,7 +100,7 @@ function Scene({
 export const view: GameView<StoryData, StoryMove> = {
   Scene,
   backdrop,
-  playOutMs: 1800,
+  playOutMs: 1500,
   questionHeight: 130,
   hasScratchpad: true,
 };

@@ -3,6 +3,7 @@ import {
   createReadItem,
   createSetFromWordsItem,
   createSetItem,
+  createWriteItem,
 } from '../../../src/games/clock-station/items';
 import { DAILY_EVENTS } from '../../../src/games/clock-station/model';
 import { rules } from '../../../src/games/clock-station/rules';
@@ -35,6 +36,14 @@ test.each([
     outcome: 'wrong',
     childAnswer,
     slipId,
+  });
+});
+
+test('a written time that is an hour late is no slip about the hands', () => {
+  const { data } = createWriteItem(createTimes('3:05'));
+  expect(rules.judgeMove(data, { time: parseTime('4:05'), period: null })).toEqual({
+    outcome: 'wrong',
+    childAnswer: '4:05',
   });
 });
 
