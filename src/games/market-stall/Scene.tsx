@@ -1,9 +1,9 @@
 import { Fragment, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { backdrop, counter } from '../../assets/art/market-stall';
 import { Picture } from '../../components/Picture';
 import { sumValues } from '../../engine/arrays';
-import { radii } from '../../styles/theme';
+import { palette, radii } from '../../styles/theme';
 import { Box } from '../kit/Box';
 import { Burst } from '../kit/Burst';
 import { getCenter, getFrameStyle } from '../kit/geometry';
@@ -145,13 +145,14 @@ function Scene(props: Props): ReactNode {
         />
         {isGivingChange && phase !== 'right' && (
           <Box
-            frame={{ x: CUSTOMER_X - 72, y: counterTop - 46, width: 160, height: 52 }}
+            frame={{ x: CUSTOMER_X - 76, y: counterTop - 50, width: 168, height: 58 }}
             label={`The customer pays ${describePieces(item.data.customerPieces)}`}
-            style={styles.payment}
           >
-            {item.data.customerPieces.map((piece, index) => (
-              <MoneyPiece key={index} denomination={piece} quarterDiameter={52} />
-            ))}
+            <View style={styles.paymentTray}>
+              {item.data.customerPieces.map((piece, index) => (
+                <MoneyPiece key={index} denomination={piece} quarterDiameter={52} />
+              ))}
+            </View>
           </Box>
         )}
         <CounterMoney
@@ -172,7 +173,8 @@ function Scene(props: Props): ReactNode {
 
 const styles = StyleSheet.create({
   pet: { justifyContent: 'flex-end' },
-  payment: { flexDirection: 'row' },
+  // Silver coins would blend into the customer's clothes.
+  paymentTray: { flexDirection: 'row', padding: 3, borderRadius: radii.small, backgroundColor: palette.ink },
   symbolButton: { borderRadius: radii.pill },
 });
 
