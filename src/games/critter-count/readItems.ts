@@ -47,7 +47,7 @@ function createReadItem({ text, hint, columnIndices, conclusion, ...fields }: Qu
   }));
   return {
     // Picture graphs come first, so their question says what to fling.
-    text: `${text} Fling that many${graphType === 'picture' ? ' berries' : ''}!`,
+    text: graphType === 'picture' ? `${text}\nFling that many berries!` : `${text} Fling that many!`,
     summary: `A graph shows ${formatColumns(readColumns)}. ${text}`,
     hint,
     steps: [...readingSteps, { text: conclusion, move: { ...move, berryCount } }],
@@ -87,7 +87,7 @@ export function createValueItem(
     segments: listWholeColumns(columns, [columnIndex]),
     text:
       inches === undefined
-        ? `How many ${species}s are in the graph?`
+        ? `How many ${species}s are there?`
         : `How many worms are ${formatInches(inches)} long?`,
     hint: hints[graphType],
     conclusion:

@@ -128,7 +128,7 @@ export function createChangeItem(product: Product, customerPieces: Denomination[
   const change = splitIntoPieces(paidCents - priceCents, denominations);
   const answer = formatMoney(paidCents - priceCents);
   return {
-    text: `The ${name} costs ${formatMoney(priceCents)}. You are paid ${formatMoney(paidCents)}. Give the change.`,
+    text: `The ${name} costs ${formatMoney(priceCents)}.\nYou are paid ${formatMoney(paidCents)}.\nGive the change.`,
     hint: 'Change is the extra money. Start at the price, and count up to what you were paid.',
     steps: [
       createStep(

@@ -21,6 +21,7 @@ import { SentenceRail } from './SentenceRail';
 import { Balcony, Scenery } from './Theater';
 
 const BAR_MODEL_BOTTOM = BAR_MODEL_FRAME.y + BAR_MODEL_FRAME.height;
+const BALCONY_SEAT = { centerY: 34, width: 53 };
 
 /** The pet directs from centre stage, and hops to the balcony when the carts or the bar model would cover it. */
 function Director({ hasCarts, hasBarModel }: { hasCarts: boolean; hasBarModel: boolean }): ReactNode {
@@ -31,7 +32,13 @@ function Director({ hasCarts, hasBarModel }: { hasCarts: boolean; hasBarModel: b
   const isInBalcony = hasCarts || (hasBarModel && stageY < BAR_MODEL_BOTTOM);
   return (
     <Tween
-      frame={{ x: (SCENE_WIDTH - width) / 2, y: isInBalcony ? 2 : stageY, width, height }}
+      frame={{
+        x: (SCENE_WIDTH - width) / 2,
+        y: isInBalcony ? BALCONY_SEAT.centerY - height / 2 : stageY,
+        width,
+        height,
+      }}
+      scale={isInBalcony ? BALCONY_SEAT.width / width : 1}
       durationMs={450}
       easing="overshoot"
     >
