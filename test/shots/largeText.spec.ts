@@ -131,7 +131,8 @@ test('large-text-tabs', async ({ page }) => {
   await expect(page.getByText('New badge!')).toBeVisible();
   await page.clock.runFor(1000);
   await captureScreen('badge-toast');
-  await page.clock.fastForward(5000);
+  await expect(page.getByText('New badge!')).not.toBeInViewport();
+  await page.clock.runFor(1000);
 
   await openTab(page, 'Videos');
   await expect(getButton(page, 'Monkeys for a party')).toBeVisible();

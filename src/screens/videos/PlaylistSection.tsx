@@ -57,5 +57,6 @@ const styles = StyleSheet.create({
   section: { gap: spacing.small },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
   row: { marginHorizontal: -spacing.medium },
-  rowContent: { gap: spacing.small, paddingHorizontal: spacing.medium },
+  // Room for a three-line title, so that the page does not shift when a later tile renders.
+  rowContent: { minHeight: 196, gap: spacing.small, paddingHorizontal: spacing.medium },
 });
