@@ -9,7 +9,7 @@ import { palette, spacing } from '../../styles/theme';
 
 const MESSAGE = 'Not saved yet. Still trying. Is this device full?';
 /** A second line would cover the screen's Back button. */
-const LARGE_TEXT_MESSAGE = 'Not saved. Device full?';
+const LARGE_TEXT_MESSAGE = 'Not saved yet. Device full?';
 
 export function SaveFailureBanner(): ReactNode {
   const insets = useSafeAreaInsets();
