@@ -23,6 +23,8 @@ const ENGINE_PLATE_FRAME = { x: 3, y: 66, width: 68, height: 34 };
 const DEPARTURE_DELAY_MS = 1100;
 const DRIVE_MS = 400;
 export const TRAIN_GONE_MS = DEPARTURE_DELAY_MS + DRIVE_MS;
+/** A lesson, unlike a round, stays on its right answer, so the train brings the number sentence back. */
+const RETURN_DELAY_MS = TRAIN_GONE_MS + 800;
 /** Far enough to leave a tablet's screen. */
 const OFFSCREEN_DISTANCE = 460;
 
@@ -103,7 +105,9 @@ interface TrainProps {
 export function Train({ data, digits, split, isCovered, focus }: TrainProps): ReactNode {
   const { phase } = useSceneState();
   const { sceneHeight } = useSceneLayout();
-  const isDeparting = useDelayedFlag(phase === 'right', DEPARTURE_DELAY_MS);
+  const hasDeparted = useDelayedFlag(phase === 'right', DEPARTURE_DELAY_MS);
+  const hasReturned = useDelayedFlag(phase === 'right', RETURN_DELAY_MS);
+  const isDeparting = hasDeparted && !hasReturned;
   useDelayedSoundEffect(split ? 'clink' : null, ROLL_MS);
   useDelayedSoundEffect(isDeparting ? 'whistle' : null, 0);
 

@@ -11,7 +11,7 @@ import { createMove, getAnswerValue, type CapacityData, type CapacityMove } from
 
 const PROMPTS: Record<CapacityData['task'], string> = {
   pour: 'Pour some potion into the jug first.',
-  bottle: 'Tap the bottles to put them on the shelf first.',
+  bottle: 'Tap some bottles first, to put them under the pipe.',
   count: 'Tap the jar to fill it. Then tap the number of cups.',
   choose: 'Tap the star under a jar to pick it.',
 };
