@@ -44,7 +44,7 @@ export function ColumnBoard({ data, move, focusedPlace }: ColumnBoardProps): Rea
 
   const renderColumn = (place: Place): ReactNode => (
     <View key={place} style={[styles.column, place === focusedPlace && styles.focused]}>
-      <SceneText size={15} style={styles.mark}>
+      <SceneText size={14} style={[styles.mark, marks[place] !== undefined && styles.markPlate]}>
         {marks[place]}
       </SceneText>
       {listColumnDigits(data, place).map((digit, row) => (
@@ -96,6 +96,8 @@ const styles = StyleSheet.create({
   column: { alignSelf: 'stretch', borderRadius: 4 },
   focused: { backgroundColor: palette.white, boxShadow: `0 0 0 2px ${palette.gold}` },
   mark: { height: MARK_HEIGHT },
+  // Without plates, the neighbouring marks 14 and 11 would read as 1411.
+  markPlate: { marginHorizontal: 1, overflow: 'hidden', borderRadius: 5, backgroundColor: palette.gold },
   strike: {
     position: 'absolute',
     left: 1,
