@@ -83,7 +83,8 @@ module.exports = defineConfig([
         'error',
         {
           selector: "ImportSpecifier[imported.name='Gesture']",
-          message: 'Gesture callbacks run as worklets on a phone. Use Draggable or DragArea from games/kit.',
+          message:
+            'Gesture callbacks run as worklets on a phone. Use TapTarget, Draggable or DragArea from games/kit.',
         },
         {
           selector: "Identifier[name='createAnimatedComponent']",

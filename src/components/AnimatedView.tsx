@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import type { ViewProps } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
-import { animations, type AnimationName } from './animations';
+import { animations, isLoopingAnimation, type AnimationName } from './animations';
+import { LoopPauseContext } from './LoopPauseContext';
 
 export interface AnimatedViewProps extends ViewProps {
   /** Starts on mount and whenever the name changes. Skipped when Reduce Motion is on. */
@@ -11,7 +12,12 @@ export interface AnimatedViewProps extends ViewProps {
 
 export function AnimatedView({ animation, delayMs = 0, style, ...props }: AnimatedViewProps): ReactNode {
   const isMotionReduced = useReducedMotion();
+  const isPaused = animation !== null && isLoopingAnimation(animation) && use(LoopPauseContext);
   const animationStyle = animation &&
-    !isMotionReduced && { ...animations[animation], animationDelay: delayMs };
+    !isMotionReduced && {
+      ...animations[animation],
+      animationDelay: delayMs,
+      animationPlayState: isPaused ? ('paused' as const) : ('running' as const),
+    };
   return <Animated.View style={[style, animationStyle]} {...props} />;
 }

@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { StyleSheet, Text, View, type StyleProp, type ViewStyle } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { fonts, palette, radii } from '../styles/theme';
 import { Icon } from './Icon';
-import { Touchable } from './Touchable';
-import { useStableCallback } from './useStableCallback';
+import { Touchable, type ControlProps } from './Touchable';
 
 const KEY_HEIGHT = 62;
 const KEY_GAP = 5;
@@ -15,46 +15,46 @@ export interface KeypadProps {
   maxLength: number;
   onChange: (value: string) => void;
   onSubmit: () => void;
+  /** The control that each key is made of. */
+  Key?: ComponentType<ControlProps>;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Keypad({ value, maxLength, onChange, onSubmit, style }: KeypadProps): ReactNode {
-  const appendDigit = useStableCallback((digit: string) =>
+export function Keypad({
+  value,
+  maxLength,
+  onChange,
+  onSubmit,
+  Key = Touchable,
+  style,
+}: KeypadProps): ReactNode {
+  // Stable callbacks keep the keys from re-rendering with each digit.
+  const appendDigit = useLatestCallback((digit: string) =>
     onChange((value === '0' ? digit : value + digit).slice(0, maxLength)),
   );
-  const eraseDigit = useStableCallback(() => onChange(value.slice(0, -1)));
-  const submitValue = useStableCallback(onSubmit);
+  const eraseDigit = useLatestCallback(() => onChange(value.slice(0, -1)));
+  const submitValue = useLatestCallback(onSubmit);
   const renderDigits = (digits: string): ReactNode =>
     [...digits].map((digit) => (
-      <Touchable key={digit} label={digit} onPress={() => appendDigit(digit)} style={styles.key}>
+      <Key key={digit} label={digit} onPress={() => appendDigit(digit)} style={styles.key}>
         <Text allowFontScaling={false} style={styles.digit}>
           {digit}
         </Text>
-      </Touchable>
+      </Key>
     ));
   return (
     <View style={[styles.keypad, style]}>
       <View style={styles.row}>
         {renderDigits('12345')}
-        <Touchable
-          label="Erase"
-          soundEffect="undo"
-          onPress={eraseDigit}
-          style={[styles.key, styles.eraseKey]}
-        >
+        <Key label="Erase" soundEffect="undo" onPress={eraseDigit} style={[styles.key, styles.eraseKey]}>
           <Icon name="backspace" color={palette.ink} size={28} />
-        </Touchable>
+        </Key>
       </View>
       <View style={styles.row}>
         {renderDigits('67890')}
-        <Touchable
-          label="Enter"
-          soundEffect={null}
-          onPress={submitValue}
-          style={[styles.key, styles.submitKey]}
-        >
+        <Key label="Enter" soundEffect={null} onPress={submitValue} style={[styles.key, styles.submitKey]}>
           <Icon name="checkmark-sharp" color={palette.ink} size={36} />
-        </Touchable>
+        </Key>
       </View>
     </View>
   );

@@ -1,29 +1,35 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import type { SoundEffect } from '../assets/sounds';
 import { useServices } from '../services/ServicesContext';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
+export const PRESSED_SCALE = { x: 0.98, y: 0.93 };
+
+export interface ControlProps {
   label: string;
   onPress: () => void;
+  /** Defaults to `tap`; null is silent. */
   soundEffect?: SoundEffect | null;
+  disabled?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
-/** The base of every control: a role, a label, a sound, and a squash while pressed. */
-export function Touchable({
-  label,
-  onPress,
-  soundEffect = 'tap',
-  style,
-  ...props
-}: TouchableProps): ReactNode {
+export interface TouchableProps extends ControlProps, Omit<PressableProps, keyof ControlProps> {}
+
+/** Returns a stable function that plays `soundEffect` and calls the latest `onPress`. */
+export function usePressHandler(onPress: () => void, soundEffect: SoundEffect | null = 'tap'): () => void {
   const { sound } = useServices();
-  const handlePress = (): void => {
+  return useLatestCallback(() => {
     if (soundEffect) sound.playEffect(soundEffect);
     onPress();
-  };
+  });
+}
+
+/** The base of every control outside a scene: a role, a label, a sound, and a squash while pressed. */
+export function Touchable({ label, onPress, soundEffect, style, ...props }: TouchableProps): ReactNode {
+  const handlePress = usePressHandler(onPress, soundEffect);
   return (
     <Pressable
       role="button"
@@ -35,4 +41,6 @@ export function Touchable({
   );
 }
 
-const styles = StyleSheet.create({ pressed: { transform: [{ scaleX: 0.98 }, { scaleY: 0.93 }] } });
+const styles = StyleSheet.create({
+  pressed: { transform: [{ scaleX: PRESSED_SCALE.x }, { scaleY: PRESSED_SCALE.y }] },
+});

@@ -88,3 +88,8 @@ export const animations = css.create({
 });
 
 export type AnimationName = keyof typeof animations;
+
+export function isLoopingAnimation(name: AnimationName): boolean {
+  const animation = animations[name];
+  return 'animationIterationCount' in animation && animation.animationIterationCount === 'infinite';
+}

@@ -15,6 +15,7 @@ import type { RootParams } from '../screens/routes';
 import { useAppSelector } from '../store/hooks';
 import { selectActiveExplorer } from '../store/selectors';
 import { useTheme } from '../styles/theme';
+import { PauseLoopsOnBlur } from './PauseLoopsOnBlur';
 import { TabNavigator } from './TabNavigator';
 import { useAudioSettings } from './useAudioSettings';
 
@@ -30,7 +31,9 @@ const GAME_OPTIONS = { gestureEnabled: false, fullScreenGestureEnabled: false, a
 function renderGameLayout({ children }: { children: ReactNode }): ReactElement {
   return (
     <GameBoundary>
-      <Suspense>{children}</Suspense>
+      <PauseLoopsOnBlur>
+        <Suspense>{children}</Suspense>
+      </PauseLoopsOnBlur>
     </GameBoundary>
   );
 }

@@ -8,6 +8,7 @@ import VideosScreen from '../screens/videos/VideosScreen';
 import PetHomeScreen from '../screens/pet-home/PetHomeScreen';
 import type { TabParams } from '../screens/routes';
 import { fonts, useTheme } from '../styles/theme';
+import { PauseLoopsOnBlur } from './PauseLoopsOnBlur';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -32,6 +33,7 @@ export function TabNavigator(): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <Tab.Navigator
+      screenLayout={({ children }) => <PauseLoopsOnBlur>{children}</PauseLoopsOnBlur>}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: theme.primaryText,

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { GAME_TABLE } from '../../src/games/gameTable';
 import { GuideHand } from '../../src/games/kit/GuideHand';
 import { TapTarget } from '../../src/games/kit/TapTarget';
@@ -51,3 +52,32 @@ test('a Conveyor resumes after a drop unmounts the held piece', async () => {
   expect(screen.queryByLabelText(/^Shape 1/)).toBeNull();
   expect(distance.get()).toBeGreaterThan(distanceAtDrop);
 });
+
+test('a TapTarget ignores a press that is cancelled', async () => {
+  const onPress = jest.fn();
+  await renderScene(() => <TapTarget label="Control" frame={FRAME} onPress={onPress} />);
+  const { handlers } = screen.UNSAFE_getByType(GestureDetector).props.gesture;
+
+  handlers.onBegin({});
+  handlers.onFinalize({}, false);
+  await advanceTime(1);
+
+  expect(onPress).not.toHaveBeenCalled();
+});
+
+test.each([
+  { disabled: false, callCount: 1 },
+  { disabled: true, callCount: 0 },
+])(
+  'a screen reader activates a TapTarget $callCount times when disabled is $disabled',
+  async ({ disabled, callCount }) => {
+    const onPress = jest.fn();
+    await renderScene(() => (
+      <TapTarget label="Control" frame={FRAME} disabled={disabled} onPress={onPress} />
+    ));
+
+    screen.getByLabelText('Control').props.onAccessibilityAction({ nativeEvent: { actionName: 'activate' } });
+
+    expect(onPress).toHaveBeenCalledTimes(callCount);
+  },
+);

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, type TouchData } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import useLatestCallback from 'use-latest-callback';
 import { getFrameStyle, type Frame, type Point } from './geometry';
 import { useSceneLayout } from './Stage';
 
@@ -40,13 +41,19 @@ export function DragArea({
   const { scale, originX, originY } = useSceneLayout();
   const activeTouch = useSharedValue<{ start: Point; lastReported: Point } | null>(null);
 
+  // Stable callbacks keep a re-render from sending the gesture's worklets to the UI thread again.
+  const handlePress = useLatestCallback((point: Point) => onPress?.(point));
+  const handleMove = useLatestCallback((point: Point, start: Point) => onMove?.(point, start));
+  const handleRelease = useLatestCallback((point: Point, start: Point) => onRelease?.(point, start));
+  const handleCancel = useLatestCallback(() => onCancel?.());
+
   const convertToScenePoint = (touch: TouchData): Point => {
     'worklet';
     return { x: (touch.absoluteX - originX) / scale, y: (touch.absoluteY - originY) / scale };
   };
   const cancelTouch = (): void => {
     'worklet';
-    if (activeTouch.get() && onCancel) scheduleOnRN(onCancel);
+    if (activeTouch.get()) scheduleOnRN(handleCancel);
     activeTouch.set(null);
     pointer?.set(null);
   };
@@ -62,7 +69,7 @@ export function DragArea({
       const point = convertToScenePoint(touch);
       activeTouch.set({ start: point, lastReported: point });
       pointer?.set(point);
-      if (onPress) scheduleOnRN(onPress, point);
+      scheduleOnRN(handlePress, point);
     })
     .onTouchesMove(({ changedTouches: [touch] }) => {
       'worklet';
@@ -70,15 +77,14 @@ export function DragArea({
       if (!active || !touch) return;
       const point = convertToScenePoint(touch);
       pointer?.set(point);
-      if (!onMove || Math.hypot(point.x - active.lastReported.x, point.y - active.lastReported.y) < moveStep)
-        return;
+      if (Math.hypot(point.x - active.lastReported.x, point.y - active.lastReported.y) < moveStep) return;
       activeTouch.set({ start: active.start, lastReported: point });
-      scheduleOnRN(onMove, point, active.start);
+      scheduleOnRN(handleMove, point, active.start);
     })
     .onTouchesUp(({ changedTouches: [touch] }, stateManager) => {
       'worklet';
       const active = activeTouch.get();
-      if (active && touch && onRelease) scheduleOnRN(onRelease, convertToScenePoint(touch), active.start);
+      if (active && touch) scheduleOnRN(handleRelease, convertToScenePoint(touch), active.start);
       activeTouch.set(null);
       pointer?.set(null);
       stateManager.end();

@@ -3,6 +3,7 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import useLatestCallback from 'use-latest-callback';
 import { getFrameStyle, type Frame, type Point } from './geometry';
 import { useSceneLayout } from './Stage';
 
@@ -40,12 +41,15 @@ export function Draggable({
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
 
-  const finishDrag = (point: Point | null): void => {
+  // Stable callbacks keep a re-render from sending the gesture's worklets to the UI thread again.
+  const startHold = useLatestCallback(() => onHoldChange?.(true));
+  const handleTap = useLatestCallback(onTap);
+  const finishDrag = useLatestCallback((point: Point | null): void => {
     onHoldChange?.(false);
     const isAccepted = point !== null && onDrop(point);
     offsetX.set(isAccepted ? 0 : withSpring(0, RETURN_SPRING));
     offsetY.set(isAccepted ? 0 : withSpring(0, RETURN_SPRING));
-  };
+  });
 
   // Unlike Pan, Manual reports the first touch and always reports a release before it finalizes.
   const gesture = Gesture.Manual()
@@ -54,7 +58,7 @@ export function Draggable({
       'worklet';
       touchStart.set(numberOfTouches === 1 && touch ? { x: touch.absoluteX, y: touch.absoluteY } : null);
       if (numberOfTouches > 1) scheduleOnRN(finishDrag, null);
-      else if (onHoldChange) scheduleOnRN(onHoldChange, true);
+      else scheduleOnRN(startHold);
     })
     .onTouchesMove(({ changedTouches: [touch] }) => {
       'worklet';
@@ -72,7 +76,7 @@ export function Draggable({
       const isTap = Math.hypot(touch.absoluteX - start.x, touch.absoluteY - start.y) / scale < TAP_DISTANCE;
       const point = { x: (touch.absoluteX - originX) / scale, y: (touch.absoluteY - originY) / scale };
       scheduleOnRN(finishDrag, isTap ? null : point);
-      if (isTap) scheduleOnRN(onTap);
+      if (isTap) scheduleOnRN(handleTap);
     })
     .onTouchesCancelled(() => {
       'worklet';
@@ -97,7 +101,7 @@ export function Draggable({
         aria-label={label}
         aria-disabled={disabled}
         accessibilityActions={[{ name: 'activate' }]}
-        onAccessibilityAction={() => !disabled && onTap()}
+        onAccessibilityAction={() => !disabled && handleTap()}
         style={[styles.piece, getFrameStyle(frame), style, dragStyle]}
       >
         {children}

@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { IconButton } from '../../components/IconButton';
+import { LoopPauseContext } from '../../components/LoopPauseContext';
 import { useNarration } from '../../components/useNarration';
 import type { PetAppearance } from '../../data/pets';
 import type { Settings } from '../../engine/model';
@@ -127,19 +128,26 @@ export function Round({
           spokenText={phase === 'solution' ? narration.spoken : item.spoken}
           isInputOpen={phase === 'asking' && !isPaused}
           topBar={topBar}
-          questionBadge={<VerdictStamp model={model} />}
+          questionBadge={
+            <>
+              <VerdictStamp verdict="right" model={model} phase={phase} />
+              <VerdictStamp verdict="wrong" model={model} phase={phase} />
+            </>
+          }
           overlay={overlay}
         >
-          <view.Scene
-            item={item}
-            itemIndex={itemIndex}
-            move={state.move}
-            phase={phase}
-            focus={phase === 'solution' ? item.steps[state.stepIndex]?.focus : undefined}
-            solvedCount={state.solvedCount}
-            onChange={model.changeMove}
-            onCommit={model.commitMove}
-          />
+          <LoopPauseContext value={isPaused}>
+            <view.Scene
+              item={item}
+              itemIndex={itemIndex}
+              move={state.move}
+              phase={phase}
+              focus={phase === 'solution' ? item.steps[state.stepIndex]?.focus : undefined}
+              solvedCount={state.solvedCount}
+              onChange={model.changeMove}
+              onCommit={model.commitMove}
+            />
+          </LoopPauseContext>
         </GameFrame>
       </GuideContext>
     </SceneContext>

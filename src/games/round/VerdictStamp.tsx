@@ -1,7 +1,9 @@
-import { useSyncExternalStore, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { Icon } from '../../components/Icon';
 import { palette, radii } from '../../styles/theme';
+import type { Phase } from '../types';
 import type { RoundModel } from './roundModel';
 
 const STAMPS = {
@@ -9,15 +11,32 @@ const STAMPS = {
   wrong: { label: 'Not yet', icon: 'refresh', backgroundColor: palette.gold },
 } as const;
 
-/** A tick or a try-again mark on the question card. It subscribes by itself, so it paints in the frame after a commit. */
-export function VerdictStamp({ model }: { model: RoundModel<unknown, unknown> }): ReactNode {
-  const phase = useSyncExternalStore(model.subscribe, () => model.getState().phase);
-  if (phase !== 'right' && phase !== 'wrong') return null;
-  const { label, icon, backgroundColor } = STAMPS[phase];
+interface VerdictStampProps {
+  verdict: keyof typeof STAMPS;
+  model: RoundModel<unknown, unknown>;
+  /** The rendered phase, which trails the model's. Screen readers follow it. */
+  phase: Phase;
+}
+
+/** A tick or a try-again mark on the question card. The UI thread reveals it, so it waits for no render. */
+export function VerdictStamp({ verdict, model, phase }: VerdictStampProps): ReactNode {
+  const { label, icon, backgroundColor } = STAMPS[verdict];
+  const opacity = useSharedValue(0);
+  useEffect(
+    () => model.subscribe(() => opacity.set(model.getState().phase === verdict ? 1 : 0)),
+    [model, opacity, verdict],
+  );
+  const visibilityStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
-    <View accessible role="img" aria-label={label} style={[styles.stamp, { backgroundColor }]}>
+    <Animated.View
+      accessible
+      role="img"
+      aria-label={label}
+      aria-hidden={phase !== verdict}
+      style={[styles.stamp, { backgroundColor }, visibilityStyle]}
+    >
       <Icon name={icon} color={palette.ink} size={26} />
-    </View>
+    </Animated.View>
   );
 }
 
@@ -33,5 +52,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     borderWidth: 3,
     borderColor: palette.white,
+    pointerEvents: 'none',
   },
 });

@@ -56,7 +56,8 @@ export function SessionRound({ activity, onEnd, ...roundProps }: SessionRoundPro
         isPaused={isPauseDialogOpen || nudgeMinutes !== null || !isForeground}
         seenControlIds={seenControlIds ?? []}
         onControlSeen={(controlId) => dispatch(markControlSeen(controlId))}
-        onAnswer={(report) => dispatch(submitAnswer(report))}
+        // One task later, so that the engine and the save do not delay the verdict.
+        onAnswer={(report) => setTimeout(() => dispatch(submitAnswer(report)))}
         onPause={() => setIsPauseDialogOpen(true)}
         onComplete={finishRound}
       />

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import safeAreaMock from 'react-native-safe-area-context/jest/mock';
 import type { Point } from '../../../src/games/kit/geometry';
@@ -75,13 +75,23 @@ async function performGesture(element, scenePoints: Point[], holdMs = 0) {
   await advanceTime(1);
 }
 
+async function performTap({ config, handlers }) {
+  if (config.enabled === false) return;
+  await act(async () => {
+    handlers.onBegin({});
+    handlers.onFinalize({}, true);
+    await jest.advanceTimersByTimeAsync(0);
+  });
+}
+
 export const rendererDriver: SceneDriver = {
   readQuestion: async () => screen.UNSAFE_getAllByProps({ role: 'heading', isBold: true })[0].props.text,
   listLabels: async () => listLabelledElements().map(getLabel),
   tapElement: async (label) => {
     const element = findElement(label);
-    if (findGesture(element)) await performGesture(element, [getScenePoint(element, CENTER)]);
-    else await act(async () => fireEvent.press(element));
+    const gesture = findGesture(element);
+    if (gesture.handlerName === 'TapGestureHandler') await performTap(gesture);
+    else await performGesture(element, [getScenePoint(element, CENTER)]);
     await advanceTime(1);
   },
   dragElement: (label, targetLabel) => {
