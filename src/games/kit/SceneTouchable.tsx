@@ -7,6 +7,8 @@ import { PRESSED_SCALE, usePressHandler, type ControlProps } from '../../compone
 
 /** Gesture Handler's default of 500 ms would reject a slow child's press. */
 const MAX_PRESS_DURATION_MS = 60_000;
+/** A finger may slide this far, in dp, even off the control's edge. */
+const MAX_SLIDE_DISTANCE = 48;
 const ACTIVATE_ACTIONS = [{ name: 'activate' }];
 
 export type SceneTouchableProps = ControlProps & Pick<ViewProps, 'role' | 'aria-checked'>;
@@ -26,6 +28,8 @@ export function SceneTouchable({
   const gesture = Gesture.Tap()
     .enabled(!disabled)
     .maxDuration(MAX_PRESS_DURATION_MS)
+    .maxDistance(MAX_SLIDE_DISTANCE)
+    .shouldCancelWhenOutside(false)
     .onBegin(() => {
       'worklet';
       isPressed.set(true);

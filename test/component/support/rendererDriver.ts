@@ -52,6 +52,7 @@ export async function advanceTime(durationMs: number) {
 }
 
 async function performGesture(element, scenePoints: Point[], holdMs = 0) {
+  if (findGesture(element).handlerName === 'TapGestureHandler') return performTap(findGesture(element));
   const { scale, left, top } = computeStageLayout(
     safeAreaMock.initialWindowMetrics.frame,
     safeAreaMock.initialWindowMetrics.insets,
@@ -89,9 +90,7 @@ export const rendererDriver: SceneDriver = {
   listLabels: async () => listLabelledElements().map(getLabel),
   tapElement: async (label) => {
     const element = findElement(label);
-    const gesture = findGesture(element);
-    if (gesture.handlerName === 'TapGestureHandler') await performTap(gesture);
-    else await performGesture(element, [getScenePoint(element, CENTER)]);
+    await performGesture(element, [getScenePoint(element, CENTER)]);
     await advanceTime(1);
   },
   dragElement: (label, targetLabel) => {

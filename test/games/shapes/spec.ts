@@ -2,6 +2,8 @@ import { createRange } from '../../../src/engine/arrays';
 import type { ShapesData, ShapesMove } from '../../../src/games/shape-factory/model';
 import { parseNumbers, type GameSpec, type SceneDriver } from '../gameSpec';
 
+/** The centre of a bin is on the edge of the shapes inside it. */
+const BIN_LABEL_POINT = { x: 0.5, y: 0.8 };
 const MAX_PICK_UP_ATTEMPTS = 6;
 const SIDES_BY_NAME = { triangle: 3, quadrilateral: 4, pentagon: 5, hexagon: 6 };
 /** Each pair of digits is a peg's column and row. */
@@ -116,8 +118,9 @@ async function sortShapes(driver: SceneDriver, isCorrect: boolean) {
   for (const [index, shapeLabel] of shapeLabels.entries()) {
     const error = !isCorrect && index === 0 ? 1 : 0;
     await pickUpShape(driver, shapeLabel);
-    await driver.tapElement(
+    await driver.touchPath(
       `Bin: ${binLabels[(findBinIndex(shapeLabel, binLabels) + error) % binLabels.length]}`,
+      [BIN_LABEL_POINT],
     );
   }
 }
