@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { palette, shadows, spacing } from '../styles/theme';
@@ -15,12 +15,13 @@ interface ToastContent {
 
 export function showToast({ title, message, picture }: ToastContent): void {
   Toast.show({ type: 'info', text1: title, text2: message, props: { picture } });
+  AccessibilityInfo.announceForAccessibility(`${title} ${message}`);
 }
 
-function renderToast({ text1, text2, props }: ToastConfigParams<{ picture: number }>): ReactNode {
+function renderToast({ text1, text2, isVisible, props }: ToastConfigParams<{ picture: number }>): ReactNode {
   if (!text1) return null;
   return (
-    <Card role="status" style={styles.toast}>
+    <Card role="status" aria-hidden={!isVisible} style={styles.toast}>
       <Picture source={props.picture} size={48} />
       <View style={styles.text}>
         <AppText variant="label">{text1}</AppText>

@@ -1,5 +1,6 @@
 import { SKILL_IDS } from '../../src/data/skills';
 import { execFileSync } from 'node:child_process';
+import { installAudioDoubles } from '../browser/support/audioDoubles';
 import { expect, expectLargeTouchTargets, getButton, openScenario, test } from '../browser/support/fixtures';
 import { startRound, waitForInput } from '../browser/support/roundPlayer';
 import { createContactSheet, VIEWPORTS } from './contactSheet';
@@ -24,6 +25,8 @@ for (const skillId of SKILL_IDS) {
   for (const [sizeName, viewport] of Object.entries(VIEWPORTS)) {
     test(`${skillId}-${sizeName}`, async ({ page }) => {
       await page.setViewportSize(viewport);
+      // With a voice, the speaker button narrows the question as it does on a phone.
+      await installAudioDoubles(page);
       const { addScreenshot, writeSheets } = createContactSheet(page, `${skillId}-${sizeName}`);
       // The small phone shows every kind, the tall phone every miss, and the tablet every level.
       const itemCounts = sizeName === 'small' ? [...countKinds(skillId), 1] : [1, 1, 1, 1, 1];

@@ -21,15 +21,13 @@ import { storeSampleAccount } from './sampleAccount';
 
 /** What a keyboard of 280 dp and the status bar leave of the small phone. */
 const ABOVE_KEYBOARD_VIEWPORT = { width: 360, height: 336 };
-/** The Map's banner shortens the longest skill name to two lines. */
-const ALLOWED_FAULTS = /^truncated: Add and Subtract Big Numbers$/;
 
 function createTour(page: Page, name: string) {
   const { addScreenshot, writeSheets } = createContactSheet(page, `large-text-${name}`);
 
   /** Checks the layout, then captures up to `pageCount` screenfuls. */
   async function captureScreen(title: string, pageCount = 1) {
-    await expectIntactLayout(page, title, ALLOWED_FAULTS);
+    await expectIntactLayout(page, title);
     await addScreenshot(title);
     for (let index = 1; index < pageCount && (await page.evaluate(scrollOnePage)); index++)
       await addScreenshot(title);

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { berryLeaf, brook, bunchLeaf } from '../../assets/art/critter-count';
 import { Picture } from '../../components/Picture';
-import { useStableCallback } from '../../components/useStableCallback';
 import { formatCount } from '../../engine/words';
 import { getCenter, getFrameStyle } from '../kit/geometry';
 import { GuideHand } from '../kit/GuideHand';
@@ -21,7 +21,7 @@ const LEAF_SIZE = { width: 84, height: 56 };
 export function Brook({ onCatch }: { onCatch(berryCount: number): void }): ReactNode {
   const { sceneHeight } = useSceneLayout();
   const seconds = useRoamingSeconds(true);
-  const catchBerries = useStableCallback(onCatch);
+  const catchBerries = useLatestCallback(onCatch);
   const frame = getBrookFrame(sceneHeight);
   return (
     <>

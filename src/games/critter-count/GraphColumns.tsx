@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import type { AnimationName } from '../../components/animations';
 import { Icon } from '../../components/Icon';
-import { useStableCallback } from '../../components/useStableCallback';
 import { createRange, getElement } from '../../engine/arrays';
 import { palette, radii } from '../../styles/theme';
 import { Box } from '../kit/Box';
@@ -126,8 +126,8 @@ export function GraphColumns({
   onPress,
 }: GraphColumnsProps): ReactNode {
   const { phase } = useSceneState();
-  const handlePull = useStableCallback(onPull);
-  const handlePress = useStableCallback(onPress);
+  const handlePull = useLatestCallback(onPull);
+  const handlePress = useLatestCallback(onPress);
   const isReviewing = phase === 'wrong' || phase === 'solution';
   return data.columns.map((_, index) => {
     const isInvolved = data.task !== 'read' || data.segments.some(({ columnIndex }) => columnIndex === index);

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { DerivedValue } from 'react-native-reanimated';
+import useLatestCallback from 'use-latest-callback';
 import { net } from '../../assets/art/critter-count';
 import { AnimatedView } from '../../components/AnimatedView';
 import { Picture } from '../../components/Picture';
-import { useStableCallback } from '../../components/useStableCallback';
 import { createRange, getElement } from '../../engine/arrays';
 import type { Frame, Point } from '../kit/geometry';
 import type { GraphData, GraphMove } from './model';
@@ -66,8 +66,8 @@ function listFreeIndices(data: GraphData, { caughtCritters, heldCritterIndex }: 
 
 /** The critters that are still free. They freeze while one is touched, so that it stays under the finger. */
 export function Meadow({ data, move, frame, onTap, onDrop }: MeadowProps): ReactNode {
-  const handleTap = useStableCallback(onTap);
-  const handleDrop = useStableCallback(onDrop);
+  const handleTap = useLatestCallback(onTap);
+  const handleDrop = useLatestCallback(onDrop);
   const [touchedIndex, setTouchedIndex] = useState<number | null>(null);
   const freeIndices = listFreeIndices(data, move);
   const isTouched = touchedIndex !== null && freeIndices.includes(touchedIndex);

@@ -1,7 +1,7 @@
 import { Fragment, type ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { backdrop, net } from '../../assets/art/critter-count';
 import { Picture } from '../../components/Picture';
-import { useStableCallback } from '../../components/useStableCallback';
 import { getElement } from '../../engine/arrays';
 import { Box } from '../kit/Box';
 import { Burst } from '../kit/Burst';
@@ -148,7 +148,7 @@ function GraphArea({
 function Scene({ item, itemIndex, move, phase, focus, solvedCount, onChange, onCommit }: Props): ReactNode {
   const { sceneHeight } = useSceneLayout();
   const playEffect = useSoundEffect();
-  const commitMove = useStableCallback(() => onCommit(move));
+  const commitMove = useLatestCallback(() => onCommit(move));
   const { data } = item;
   const layout = computeGraphLayout(data, sceneHeight);
   const isReading = data.task === 'read';

@@ -1,7 +1,7 @@
 import { useEffect, useRef, type ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { duck } from '../../assets/art/duck-ferry';
 import { Picture } from '../../components/Picture';
-import { useStableCallback } from '../../components/useStableCallback';
 import { formatCount } from '../../engine/words';
 import { DragArea } from '../kit/DragArea';
 import { createCenteredFrame, getCenter, getFrameStyle, SCENE_WIDTH, type Point } from '../kit/geometry';
@@ -39,7 +39,7 @@ export function Bank({ river, flock, groupSize, onBoard }: BankProps): ReactNode
     boardedDucksRef.current = flock.boardedDucks;
   }, [flock.boardedDucks]);
 
-  const boardDucks = useStableCallback((point: Point, maxDistance: number): void => {
+  const boardDucks = useLatestCallback((point: Point, maxDistance: number): void => {
     const boardedDucks = boardedDucksRef.current;
     const pickedDucks = pickDucks(river, { ...flock, boardedDucks }, { point, maxDistance, groupSize });
     if (pickedDucks.length === 0) return;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { evenDock, oddDock } from '../../assets/art/duck-ferry';
 import { Picture } from '../../components/Picture';
-import { useStableCallback } from '../../components/useStableCallback';
 import { palette } from '../../styles/theme';
 import { SceneButton } from '../kit/SceneButton';
 import { useSceneState } from '../kit/SceneContext';
@@ -16,8 +16,8 @@ const DOCKS = { odd: { name: 'Odd', source: oddDock }, even: { name: 'Even', sou
 
 export function Docks({ river, sorting }: { river: RiverLayout; sorting: Sorting }): ReactNode {
   const { phase } = useSceneState();
-  const sendToDock = useStableCallback(sorting.sendToDock);
-  const undoLastDock = useStableCallback(sorting.undoLastDock);
+  const sendToDock = useLatestCallback(sorting.sendToDock);
+  const undoLastDock = useLatestCallback(sorting.undoLastDock);
   const canUndo = phase === 'asking' && sorting.shownIndex > 0;
   return (
     <>

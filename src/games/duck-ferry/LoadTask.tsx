@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useStableCallback } from '../../components/useStableCallback';
+import useLatestCallback from 'use-latest-callback';
 import { getElement } from '../../engine/arrays';
 import { formatCount } from '../../engine/words';
 import { AnswerSign } from '../kit/AnswerSign';
@@ -24,7 +24,7 @@ function describeWrongLoad({ parity, lowerBound, upperBound }: LoadData, count: 
 /** Ducks board one at a time, until the child decides that their number is odd or even as asked. */
 export function LoadTask({ item, data, move, phase, onChange, onCommit }: TaskProps<LoadData>): ReactNode {
   const river = useRiverLayout();
-  const sendDuckBack = useStableCallback(() =>
+  const sendDuckBack = useLatestCallback(() =>
     onChange({ ...move, boardedDucks: [getElement(move.boardedDucks, 0).slice(0, -1)] }),
   );
   const boardedDucks = getElement(move.boardedDucks, 0);

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useStableCallback } from '../../components/useStableCallback';
+import useLatestCallback from 'use-latest-callback';
 import { SceneButton } from '../kit/SceneButton';
 import type { RiverLayout } from './layout';
 
 export function SailButton({ river, onPress }: { river: RiverLayout; onPress(): void }): ReactNode {
-  const handlePress = useStableCallback(onPress);
+  const handlePress = useLatestCallback(onPress);
   return (
     <SceneButton
       label="Sail!"

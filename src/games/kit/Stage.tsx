@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { createContext, useContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -47,6 +48,8 @@ export function Stage({ backdrop, sceneTop, children }: StageProps): ReactNode {
   };
   return (
     <GestureHandlerRootView style={styles.window}>
+      {/* No one text colour is legible on every backdrop. */}
+      <StatusBar hidden />
       <View style={styles.backdrop}>
         <Picture source={backdrop} contentFit="fill" style={getFrameStyle(backdropFrame)} />
       </View>

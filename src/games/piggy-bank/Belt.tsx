@@ -1,8 +1,8 @@
 import { createContext, useContext, useState, type ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { hood, tread } from '../../assets/art/piggy-bank';
 import { AnimatedView } from '../../components/AnimatedView';
 import { Picture } from '../../components/Picture';
-import { useStableCallback } from '../../components/useStableCallback';
 import { Conveyor, type ConveyorPiece } from '../kit/Conveyor';
 import { getFrameStyle, SCENE_WIDTH } from '../kit/geometry';
 import { DENOMINATION_NAMES, type Denomination } from '../kit/money/denominations';
@@ -48,7 +48,7 @@ export function Belt({ coins, level, isValueShown, onTake }: BeltProps): ReactNo
   const { timeScale } = useSceneState();
   const [refillCounts, setRefillCounts] = useState<Record<number, number>>({});
 
-  const takeCoin = useStableCallback((coin: Denomination, slotIndex: number): boolean => {
+  const takeCoin = useLatestCallback((coin: Denomination, slotIndex: number): boolean => {
     const isAccepted = onTake(coin);
     if (isAccepted) setRefillCounts({ ...refillCounts, [slotIndex]: (refillCounts[slotIndex] ?? 0) + 1 });
     return isAccepted;

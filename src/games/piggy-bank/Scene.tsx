@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { backdrop } from '../../assets/art/piggy-bank';
-import { useStableCallback } from '../../components/useStableCallback';
 import { sumValues } from '../../engine/arrays';
 import { AnswerSign } from '../kit/AnswerSign';
 import { Box } from '../kit/Box';
@@ -31,10 +31,10 @@ function SaveControls({
 }: Pick<Props, 'item' | 'move' | 'onChange' | 'onCommit'>): ReactNode {
   const { sceneHeight } = useSceneLayout();
   const playEffect = useSoundEffect();
-  const removeLastCoin = useStableCallback(() =>
+  const removeLastCoin = useLatestCallback(() =>
     onChange({ ...move, addedCoins: move.addedCoins.slice(0, -1) }),
   );
-  const commitMove = useStableCallback(() => onCommit(move));
+  const commitMove = useLatestCallback(() => onCommit(move));
   const { beltCoins, savedCoins, requiredCount } = item.data;
   const hasRoom = savedCoins.length + move.addedCoins.length < (requiredCount ?? BANK_CAPACITY);
   const addCoin = (coin: Denomination): boolean => {

@@ -43,8 +43,8 @@ export function VerdictStamp({ verdict, model, phase }: VerdictStampProps): Reac
 const styles = StyleSheet.create({
   stamp: {
     position: 'absolute',
-    top: -6,
-    left: 2,
+    top: -12,
+    right: 0,
     width: 36,
     height: 36,
     alignItems: 'center',

@@ -39,13 +39,7 @@ function BannerCard({ caption, title, picture, isReview, onPress }: BannerCardPr
         <AppText variant="caption" color={palette.ink} maxFontSizeMultiplier={1.2}>
           {caption}
         </AppText>
-        <AppText
-          variant="label"
-          color={palette.ink}
-          maxFontSizeMultiplier={1.2}
-          numberOfLines={2}
-          style={styles.title}
-        >
+        <AppText variant="label" color={palette.ink} maxFontSizeMultiplier={1.2} style={styles.title}>
           {title}
         </AppText>
       </View>

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { CurrencyPill } from '../../components/CurrencyPill';
 import { Icon } from '../../components/Icon';
+import { MAX_TITLE_FONT_SCALE } from '../../components/textScale';
 import { Touchable } from '../../components/Touchable';
 import type { Profile } from '../../engine/model';
 import { useAppSelector } from '../../store/hooks';
@@ -29,6 +30,7 @@ export function MapHeader({
   const greeting = (
     <AppText
       variant="heading"
+      maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
       numberOfLines={1}
       style={styles.greetingText}
     >{`Hi, ${profile.nickname}!`}</AppText>

@@ -161,8 +161,8 @@ function listLayoutFaults(): string[] {
   return [...textFaults, ...controlFaults];
 }
 
-/** Expects all text to be whole and every control to be reachable. `allowedFaults` matches messages to ignore. */
-export async function expectIntactLayout(page: Page, screenName: string, allowedFaults?: RegExp) {
+/** Expects all text to be whole and every control to be reachable. */
+export async function expectIntactLayout(page: Page, screenName: string) {
   await page.evaluate(() =>
     document
       .getAnimations()
@@ -170,10 +170,5 @@ export async function expectIntactLayout(page: Page, screenName: string, allowed
       .forEach((animation) => animation.finish()),
   );
   const faults = await page.evaluate(listLayoutFaults);
-  expect
-    .soft(
-      faults.filter((fault) => !allowedFaults?.test(fault)),
-      screenName,
-    )
-    .toEqual([]);
+  expect.soft(faults, screenName).toEqual([]);
 }
