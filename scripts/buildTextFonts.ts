@@ -1,3 +1,4 @@
+import { create as parseFont, type Font } from 'fontkit';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import subsetFont from 'subset-font';
 import { createRange } from '../src/engine/arrays';
@@ -30,6 +31,19 @@ function tightenLineMetrics(font: Buffer): void {
   font.writeInt16BE(DESCENDER_UNITS, tableOffset + 6);
 }
 
+/** Writes each character's advance in ems, from which a question's size is chosen before layout. */
+async function writeGlyphWidths(fontData: Buffer): Promise<void> {
+  const font = parseFont(fontData) as Font;
+  const entries = font.characterSet.map((codePoint) => [
+    String.fromCodePoint(codePoint),
+    Number((font.glyphForCodePoint(codePoint).advanceWidth / font.unitsPerEm).toFixed(3)),
+  ]);
+  await writeFile(
+    `${OUTPUT_DIRECTORY}/mathGlyphWidths.json`,
+    `${JSON.stringify(Object.fromEntries(entries), null, 2)}\n`,
+  );
+}
+
 async function buildFonts(): Promise<void> {
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   for (const [name, sourcePath] of Object.entries(SOURCE_PATHS)) {
@@ -41,6 +55,7 @@ async function buildFonts(): Promise<void> {
       preserveNameIds: [0, 13, 14],
     });
     await writeFile(`${OUTPUT_DIRECTORY}/${name}.ttf`, subset);
+    if (name === 'Numpaw-Bold') await writeGlyphWidths(subset);
   }
 }
 

@@ -1,6 +1,9 @@
 import { SKILL_IDS } from '../../src/data/skills';
 import { GAME_TABLE } from '../../src/games/gameTable';
+import { DEFAULT_QUESTION_HEIGHT } from '../../src/games/round/layout';
+import { doesQuestionFit, selectFontSize } from '../../src/games/round/questionText';
 import { loadGameSpec } from '../games/gameSpec';
+import { dealRounds } from '../games/rulesSuite';
 import { rendererDriver } from './support/rendererDriver';
 import { renderRound, waitForInput } from './support/renderRound';
 
@@ -16,5 +19,13 @@ describe.each(SKILL_IDS)('%s', (skillId) => {
     }
 
     expect(jest.mocked(onAnswer).mock.calls.map(([report]) => report.correct)).toEqual(kinds.map(() => true));
+  });
+
+  test('every question fits its card', async () => {
+    const { rules, view } = await GAME_TABLE[skillId].loadGame();
+    const height = view.questionHeight ?? DEFAULT_QUESTION_HEIGHT;
+    const texts = [1, 2, 3, 4, 5].flatMap((level) => dealRounds(rules, level).flat()).map(({ text }) => text);
+
+    expect(texts.filter((text) => !doesQuestionFit(text, selectFontSize(text, height), height))).toEqual([]);
   });
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type Role } from 'react-native';
 import { fonts } from '../../styles/theme';
+import { joinEquations, LINE_HEIGHT_RATIO } from './questionText';
 
 interface MathTextProps {
   text: string;
@@ -13,14 +14,12 @@ interface MathTextProps {
 
 /** A sentence with its numbers in bold and colour. */
 export function MathText({ text, size, color, numberColor, role, isBold }: MathTextProps): ReactNode {
-  // Non-breaking spaces keep an equation on one line.
-  const unbrokenText = text.replace(/ ([+−×=<>]) /g, '\u00A0$1\u00A0');
   // split() with a capture group puts the numbers at the odd indices.
-  const segments = unbrokenText.split(/(\$?\d+(?:[:/]\d+)?¢?)/);
+  const segments = joinEquations(text).split(/(\$?\d+(?:[:/]\d+)?¢?)/);
   const font = {
     fontFamily: isBold ? fonts.math : fonts.body,
     fontSize: size,
-    lineHeight: size * 1.25,
+    lineHeight: size * LINE_HEIGHT_RATIO,
     color,
   };
   return (

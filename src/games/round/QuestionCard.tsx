@@ -4,25 +4,12 @@ import { SpeakerButton } from '../../components/SpeakerButton';
 import { radii, shadows, useTheme } from '../../styles/theme';
 import { EDGE_MARGIN } from './layout';
 import { MathText } from './MathText';
+import { selectFontSize } from './questionText';
 
 interface QuestionCardProps {
   text: string;
   spokenText: string;
   height: number;
-}
-
-const TEXT_WIDTH = 270;
-const FONT_SIZES = [30, 26, 23, 20, 18, 16];
-const MIN_FONT_SIZE = 15;
-/** Average glyph width ÷ font size, with an allowance for word wrapping. */
-const GLYPH_WIDTH_RATIO = 0.54;
-
-function selectFontSize(text: string, cardHeight: number): number {
-  const countLines = (size: number): number =>
-    text
-      .split('\n')
-      .reduce((total, line) => total + Math.ceil((line.length * size * GLYPH_WIDTH_RATIO) / TEXT_WIDTH), 0);
-  return FONT_SIZES.find((size) => countLines(size) * size * 1.25 <= cardHeight - 6) ?? MIN_FONT_SIZE;
 }
 
 export function QuestionCard({ text, spokenText, height }: QuestionCardProps): ReactNode {
