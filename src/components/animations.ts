@@ -71,6 +71,16 @@ export const animations = css.create({
     animationFillMode: 'backwards',
     animationTimingFunction: 'ease-out',
   },
+  dropIn: {
+    animationName: css.keyframes({
+      from: { transform: [{ translateY: -36 }] },
+      '55%': { transform: [{ translateY: 0 }] },
+      '78%': { transform: [{ translateY: -6 }] },
+      to: { transform: [{ translateY: 0 }] },
+    }),
+    animationDuration: 340,
+    animationTimingFunction: 'ease-in',
+  },
   slideIn: {
     animationName: css.keyframes({
       from: { opacity: 0, transform: [{ translateY: 24 }] },

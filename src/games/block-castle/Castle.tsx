@@ -1,6 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { blueTower, gate, keep, purpleTower, redTower, wall } from '../../assets/art/block-castle';
+import {
+  blueTower,
+  dragon,
+  gate,
+  horse,
+  keep,
+  purpleTower,
+  redTower,
+  wall,
+} from '../../assets/art/block-castle';
 import { AnimatedView } from '../../components/AnimatedView';
 import { Picture } from '../../components/Picture';
 import { Box } from '../kit/Box';
@@ -26,6 +35,11 @@ const PARTS = [
   { order: 5, source: redTower, x: 208, y: 70, ...TOWER },
   { order: 1, source: gate, x: 98, y: 132, width: 64, height: 58 },
 ];
+// Residents are a surprise, so the plan does not show them.
+const RESIDENTS = [
+  { order: 5, source: horse, x: 164, y: 152, width: 42, height: 42 },
+  { order: 9, source: dragon, x: 186, y: -8, width: 64, height: 64 },
+];
 
 interface CastleProps {
   solvedCount: number;
@@ -33,26 +47,28 @@ interface CastleProps {
   silhouetteColor?: string;
 }
 
-/** The round's trace: a castle that gains one part per solved item. */
+/** The round's trace: a castle that grows with each solved item. */
 export function Castle({ solvedCount, silhouetteColor }: CastleProps): ReactNode {
   const groundY = useSceneLayout().sceneHeight - HILL_HEIGHT;
   const scale = clampValue((groundY - 14) / CASTLE.height, 0.6, 1.3);
   const frame = { x: (SCENE_WIDTH - CASTLE.width) / 2, y: groundY - CASTLE.height, ...CASTLE };
   return (
     <Box frame={frame} style={{ transformOrigin: 'bottom', transform: [{ scale }] }}>
-      {PARTS.map(({ order, source, ...partFrame }) => (
-        <AnimatedView
-          key={order}
-          animation={order <= solvedCount ? 'popIn' : null}
-          style={[getFrameStyle(partFrame), order > solvedCount && !silhouetteColor && styles.planned]}
-        >
-          <Picture
-            source={source}
-            tintColor={order > solvedCount ? silhouetteColor : null}
-            style={StyleSheet.absoluteFill}
-          />
-        </AnimatedView>
-      ))}
+      {[...PARTS, ...RESIDENTS.filter(({ order }) => order <= solvedCount)].map(
+        ({ order, source, ...partFrame }, index) => (
+          <AnimatedView
+            key={index}
+            animation={order <= solvedCount ? 'popIn' : null}
+            style={[getFrameStyle(partFrame), order > solvedCount && !silhouetteColor && styles.planned]}
+          >
+            <Picture
+              source={source}
+              tintColor={order > solvedCount ? silhouetteColor : null}
+              style={StyleSheet.absoluteFill}
+            />
+          </AnimatedView>
+        ),
+      )}
     </Box>
   );
 }

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { crate } from '../../assets/art/block-castle';
 import { Icon } from '../../components/Icon';
+import { Picture } from '../../components/Picture';
 import { palette, radii } from '../../styles/theme';
 import { BLOCK_NAMES, type Place } from '../kit/baseTen';
 import { BaseTenBlock } from '../kit/BaseTenBlock';
@@ -50,7 +52,8 @@ export function SupplyCrate({
   };
   return (
     <>
-      <Box frame={frame} style={styles.crate}>
+      <Box frame={frame}>
+        <Picture source={crate} contentFit="fill" style={StyleSheet.absoluteFill} />
         <View style={styles.badge}>
           {remainingCount === undefined ? (
             <Icon name="add" color={palette.ink} size={18} />
@@ -84,13 +87,6 @@ export function SupplyCrate({
 }
 
 const styles = StyleSheet.create({
-  crate: {
-    borderRadius: radii.medium,
-    borderWidth: 3,
-    borderBottomWidth: 5,
-    borderColor: '#8A5426',
-    backgroundColor: '#FFF3DC',
-  },
   badge: {
     position: 'absolute',
     top: -8,

@@ -1,10 +1,12 @@
 import { SCENE_WIDTH, type Frame, type Point } from '../kit/geometry';
 
 export const WIDE_BAY_WIDTH = 171;
-const NARROW_BAY_WIDTH = 112;
+export const NARROW_BAY_WIDTH = 112;
 export const STACK_HEIGHT = 144;
 export const PLINTH_HEIGHT = 32;
-const BAY_HEIGHT = STACK_HEIGHT + PLINTH_HEIGHT;
+export const BAY_HEIGHT = STACK_HEIGHT + PLINTH_HEIGHT;
+/** How far a bay's picture rises above its frame. */
+export const BATTLEMENT_HEIGHT = 14;
 /** Height of the controls under the building site. */
 const CONTROLS_HEIGHT = 152;
 const BAY_GAP = 6;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ClipPath, Defs, G, Path } from 'react-native-svg';
 import { createRange } from '../../engine/arrays';
-import { BLOCK_COLORS } from '../kit/BaseTenBlock';
+import { BLOCK_COLORS } from '../kit/baseTen';
 import { createCenteredFrame, type Point } from '../kit/geometry';
 import { SceneSvg } from '../kit/SceneSvg';
 import { createGemPath, createRodPath } from './crystalPaths';

@@ -2,7 +2,7 @@ import { Fragment, type ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { createRange } from '../../engine/arrays';
 import { palette } from '../../styles/theme';
-import { BLOCK_COLORS } from '../kit/BaseTenBlock';
+import { BLOCK_COLORS } from '../kit/baseTen';
 import { getCenter, type Frame, type Point } from '../kit/geometry';
 import type { CargoContents, CrystalState } from './cargoModel';
 import { createGemPath, createRodPath } from './crystalPaths';

@@ -1,14 +1,8 @@
 import type { ReactNode } from 'react';
 import { Path, Rect } from 'react-native-svg';
 import { createRange } from '../../engine/arrays';
-import type { Place } from './baseTen';
+import { BLOCK_COLORS, type Place } from './baseTen';
 import { SceneSvg } from './SceneSvg';
-
-export const BLOCK_COLORS: Record<Place, { fill: string; edge: string; tint: string }> = {
-  hundreds: { fill: '#62B8FF', edge: '#1565B8', tint: '#E3F2FF' },
-  tens: { fill: '#FF8FA8', edge: '#B8284F', tint: '#FFE9EE' },
-  ones: { fill: '#FFD23F', edge: '#946200', tint: '#FFF7D6' },
-};
 
 const GRID_SIZES: Record<Place, { columnCount: number; rowCount: number }> = {
   hundreds: { columnCount: 10, rowCount: 10 },

@@ -11,6 +11,12 @@ export const PLACE_VALUES: Record<Place, number> = { hundreds: 100, tens: 10, on
 export const BLOCK_NAMES: Record<Place, string> = { hundreds: 'hundred', tens: 'ten', ones: 'one' };
 export const NO_BLOCKS: BlockCounts = { hundreds: 0, tens: 0, ones: 0 };
 
+export const BLOCK_COLORS: Record<Place, { fill: string; edge: string; tint: string }> = {
+  hundreds: { fill: '#62B8FF', edge: '#1565B8', tint: '#E3F2FF' },
+  tens: { fill: '#FF8FA8', edge: '#B8284F', tint: '#FFE9EE' },
+  ones: { fill: '#FFD23F', edge: '#946200', tint: '#FFF7D6' },
+};
+
 export function splitIntoBlocks(value: number): BlockCounts {
   return { hundreds: Math.floor(value / 100), tens: Math.floor(value / 10) % 10, ones: value % 10 };
 }

@@ -7,6 +7,7 @@ import {
   type ArtArea,
 } from '../../svg';
 import { castleDrawings } from './castle';
+import { siteDrawings } from './site';
 import { sunsetDrawings } from './sunset';
 
 const backdrop = createBackdrop(`
@@ -26,6 +27,6 @@ const backdrop = createBackdrop(`
 `);
 
 export const area: ArtArea = {
-  drawings: { backdrop, ...castleDrawings, ...sunsetDrawings },
-  emoji: { hammer: '1f528' },
+  drawings: { backdrop, ...castleDrawings, ...siteDrawings, ...sunsetDrawings },
+  emoji: { hammer: '1f528', balloon: '1f388', horse: '1f40e', dragon: '1f409' },
 };

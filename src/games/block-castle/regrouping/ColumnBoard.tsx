@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { palette, radii, shadows } from '../../../styles/theme';
-import { PLACE_VALUES, type Place } from '../../kit/baseTen';
-import { BLOCK_COLORS } from '../../kit/BaseTenBlock';
+import { BLOCK_COLORS, PLACE_VALUES, type Place } from '../../kit/baseTen';
 import { Box } from '../../kit/Box';
 import { createCenteredFrame, MESSAGE_CLEARANCE, SCENE_WIDTH } from '../../kit/geometry';
 import { useSceneState } from '../../kit/SceneContext';
