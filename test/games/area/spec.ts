@@ -31,14 +31,12 @@ async function readFloorRows(driver: SceneDriver) {
   );
 }
 
-async function sweepRows(driver: SceneDriver, rowLengths: number[], floorRows: number[]) {
+async function layTiles(driver: SceneDriver, rowLengths: number[], floorRows: number[]) {
   const width = Math.max(...floorRows);
   for (const [row, length] of rowLengths.entries()) {
     const y = (row + 0.5) / floorRows.length;
-    await driver.touchPath(/^Floor/, [
-      { x: 0.5 / width, y },
-      { x: (length - 0.5) / width, y },
-    ]);
+    for (let column = 0; column < length; column++)
+      await driver.touchPath(/^Floor/, [{ x: (column + 0.5) / width, y }]);
   }
 }
 
@@ -77,11 +75,11 @@ export const spec: GameSpec<AreaData, AreaMove> = {
     const floorRows = await readFloorRows(driver);
     if (question.startsWith('Make')) {
       await driver.tapElement('Take the tiles out');
-      await sweepRows(driver, isCorrect ? listDesigns(question)[0] : [3, 2], floorRows);
+      await layTiles(driver, isCorrect ? listDesigns(question)[0] : [3, 2], floorRows);
       await driver.tapElement('Fill it!');
       return;
     }
-    if (question.startsWith('Cover')) await sweepRows(driver, floorRows, floorRows);
+    if (question.startsWith('Cover')) await layTiles(driver, floorRows, floorRows);
     if (question.startsWith('Rope')) {
       await driver.tapElement('Take the ropes out');
       for (let row = 1; row < floorRows.length; row++) await driver.tapElement('Add a rope across');

@@ -56,7 +56,7 @@ async function buildNumber(driver: SceneDriver, question: string, value: number)
     await driver.tapElement('Fuse ten tens');
   }
   if (question.includes('no ones') && (await countSiteBlocks(driver, 'one')) < ones) {
-    await driver.dragElement('Add a ten', /^Site: \d+ ten/);
+    await driver.tapElement('Add a ten');
     await driver.tapElement('Smash a ten');
   }
   await setSiteBlocks(driver, 'hundred', hundreds);
