@@ -120,7 +120,7 @@ export function ServingTable({ data, item, itemIndex, move, phase, onChange }: P
             </Box>
             {isJudged && pizza && (
               <VerdictBadge
-                center={{ x: center.x + 40, y: center.y + 42 }}
+                center={{ x: center.x + 42, y: center.y + 18 }}
                 isRight={matchesOrder(pizza, order, pizzas)}
               />
             )}

@@ -6,7 +6,7 @@ export const LINE_HEIGHT_RATIO = 1.25;
 /** The card's 272 units beside the speaker button, less a margin for kerning and rounding. */
 const TEXT_WIDTH = 264;
 const VERTICAL_PADDING = 6;
-const FONT_SIZES = [30, 26, 23, 20, 18, 16];
+const FONT_SIZES = [30, 26, 23, 20, 18, 17, 16];
 const MIN_FONT_SIZE = 15;
 const GLYPH_WIDTHS_EM: Record<string, number> = glyphWidths;
 
@@ -41,7 +41,11 @@ export function doesQuestionFit(text: string, fontSize: number, cardHeight: numb
   );
 }
 
-/** Returns the largest size at which `text` fits a question card of `cardHeight`. */
+/** Returns the largest size that fits a card of `cardHeight`, preferring one at which no written line wraps. */
 export function selectFontSize(text: string, cardHeight: number): number {
-  return FONT_SIZES.find((fontSize) => doesQuestionFit(text, fontSize, cardHeight)) ?? MIN_FONT_SIZE;
+  const fittingSizes = FONT_SIZES.filter((fontSize) => doesQuestionFit(text, fontSize, cardHeight));
+  const paragraphs = text.split('\n');
+  const keepsLineBreaks = (fontSize: number): boolean =>
+    paragraphs.length > 1 && paragraphs.every((paragraph) => measureWidth(paragraph, fontSize) <= TEXT_WIDTH);
+  return fittingSizes.find(keepsLineBreaks) ?? fittingSizes[0] ?? MIN_FONT_SIZE;
 }

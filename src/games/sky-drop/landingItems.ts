@@ -80,7 +80,7 @@ export function createLengthItem(request: ItemRequest): Content {
   const target = request.random.pickInteger(2, request.isEasy ? 5 : 9);
   const data: SkyDropData = { task: 'land', line, origin: 0, target, flaggedValues: [0] };
   return {
-    text: `Land ${target} hops from 0.`,
+    text: `Land\n${target} hops from 0.`,
     summary: `Find the point ${target} spaces from 0 on a number line.`,
     hint: 'Put your finger on 0. Count each hop to the next raft.',
     steps: listCountingSteps(

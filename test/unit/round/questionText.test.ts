@@ -13,3 +13,7 @@ test('a question shrinks when wrapping at words adds a line', () => {
 test('an equation that is wider than the card does not fit, because it cannot wrap', () => {
   expect(doesQuestionFit('38 + 28 + 26 + 24 = ?', 30, CARD_HEIGHT)).toBe(false);
 });
+
+test('a question with written line breaks shrinks until none of its lines wraps', () => {
+  expect(selectFontSize("The train leaves at 5 o'clock.\nSet the clock.", CARD_HEIGHT)).toBe(18);
+});
