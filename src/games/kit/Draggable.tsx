@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import useLatestCallback from 'use-latest-callback';
+import { getButtonAccessibility } from './buttonAccessibility';
 import { getFrameStyle, type Frame, type Point } from './geometry';
 import { useSceneLayout } from './Stage';
 
@@ -96,12 +97,7 @@ export function Draggable({
   return (
     <GestureDetector gesture={gesture}>
       <Animated.View
-        accessible
-        role="button"
-        aria-label={label}
-        aria-disabled={disabled}
-        accessibilityActions={[{ name: 'activate' }]}
-        onAccessibilityAction={() => !disabled && handleTap()}
+        {...getButtonAccessibility(label, disabled, handleTap)}
         style={[styles.piece, getFrameStyle(frame), style, dragStyle]}
       >
         {children}

@@ -4,12 +4,12 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { PRESSED_SCALE, usePressHandler, type ControlProps } from '../../components/Touchable';
+import { getButtonAccessibility } from './buttonAccessibility';
 
 /** Gesture Handler's default of 500 ms would reject a slow child's press. */
 const MAX_PRESS_DURATION_MS = 60_000;
 /** A finger may slide this far, in dp, even off the control's edge. */
 const MAX_SLIDE_DISTANCE = 48;
-const ACTIVATE_ACTIONS = [{ name: 'activate' }];
 
 export type SceneTouchableProps = ControlProps & Pick<ViewProps, 'role' | 'aria-checked'>;
 
@@ -50,12 +50,7 @@ export function SceneTouchable({
   return (
     <GestureDetector gesture={gesture}>
       <Animated.View
-        accessible
-        role="button"
-        aria-label={label}
-        aria-disabled={disabled}
-        accessibilityActions={ACTIVATE_ACTIONS}
-        onAccessibilityAction={() => !disabled && handlePress()}
+        {...getButtonAccessibility(label, disabled, handlePress)}
         style={[style, pressStyle]}
         {...props}
       />
